@@ -1,0 +1,11 @@
+import type english from '../../locales/en';
+import type { Language } from '../utils/languages';
+
+/** Every sentence that core can say, in one language. English defines the keys. */
+export type Words = typeof english;
+
+// One import a language, so that the web app fetches only the one in use.
+const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {};
+
+export const loadWords = async (language: Language): Promise<Words> =>
+  (await (LOADERS[language] ?? (() => import('../../locales/en')))()).default;
