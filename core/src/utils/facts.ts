@@ -36,7 +36,7 @@ export const DATE_ROLES = [
   'unknown',
 ] as const;
 
-export const DEADLINE_PURPOSES = ['respond', 'appeal', 'file', 'pay', 'depart'] as const;
+export const DEADLINE_PURPOSES = ['respond', 'appeal', 'file', 'pay', 'depart', 'status-ends'] as const;
 
 const periodSchema = z.object({
   amount: z.int().positive(),
@@ -96,6 +96,8 @@ export const DOUBT_REASONS = [
   'date-role-unknown',
   /** A period is printed but not the day it runs from (`spot`); see `periods`. */
   'period-uncounted',
+  /** A date was counted in business days, Monday to Friday; holidays can make the true date later (`spot`). */
+  'business-days',
 ] as const;
 
 const doubtSchema = z.object({
