@@ -1,0 +1,18 @@
+import { useWords } from '../../hooks/useWords';
+import { Stack } from './Layout';
+import { Text } from './Text';
+
+/** The quiet lines at the foot of anything that explains. */
+export function Disclaimer() {
+  const { language, words } = useWords();
+  const lines = [words.common.disclaimer, ...(language === 'en' ? [] : [words.common.modelTranslated])];
+  return (
+    <Stack gap="sm">
+      {lines.map((line) => (
+        <Text key={line} variant="small" color="muted">
+          {line}
+        </Text>
+      ))}
+    </Stack>
+  );
+}

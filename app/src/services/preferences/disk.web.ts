@@ -1,0 +1,4 @@
+const KEY = 'preferences';
+
+export const readSaved = () => localStorage.getItem(KEY);
+export const writeSaved = (text: string) => localStorage.setItem(KEY, text);
