@@ -1,6 +1,13 @@
 import type { Language } from '@notice/core';
 import { Platform, type TextStyle } from 'react-native';
-import { SCRIPTS, scriptOf, TALL_LINE_HEIGHT, TEXT_VARIANTS, type TextVariant } from '../utils/tokens';
+import {
+  LANGUAGE_NAMES_FAMILY,
+  SCRIPTS,
+  scriptOf,
+  TALL_LINE_HEIGHT,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../utils/tokens';
 import { useWords } from './useWords';
 
 const ROOT_FONT_SIZE = 16;
@@ -14,7 +21,9 @@ export function useTextStyle(variant: TextVariant, bold?: boolean, language?: La
   const { family, tall } = SCRIPTS[scriptOf(language ?? chosen)];
   const preset = TEXT_VARIANTS[variant];
   return {
-    fontFamily: web ? `"${family}", "${SCRIPTS[scriptOf(chosen)].family}", system-ui, sans-serif` : family,
+    fontFamily: web
+      ? `"${family}", "${SCRIPTS[scriptOf(chosen)].family}", "${LANGUAGE_NAMES_FAMILY}", system-ui, sans-serif`
+      : family,
     fontWeight: (bold ?? preset.bold) ? '700' : '400',
     fontSize: scalable(preset.size),
     lineHeight: scalable(tall ? preset.size * TALL_LINE_HEIGHT : preset.lineHeight),

@@ -73,6 +73,9 @@ export const SCRIPTS = {
 } as const;
 export type Script = keyof typeof SCRIPTS;
 
+/** On the web, just the letters of the languages' own names. */
+export const LANGUAGE_NAMES_FAMILY = 'Language names';
+
 const OWN_SCRIPTS: Partial<Record<Language, Script>> = {
   ar: 'arabic',
   fa: 'arabic',

@@ -1,0 +1,11 @@
+// What the bundler gives for a file that is not code.
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
