@@ -1,0 +1,107 @@
+import type { Day } from '../../../utils/calendar';
+import type { Facts } from '../../../utils/facts';
+import { minBy, uniqueBy } from '../../../utils/lists';
+import { spotOf } from '../layout/strand';
+import { SERVED } from './letter-date';
+import type { Mention } from './mentions';
+import { countFrom, findPeriods } from './parse-period';
+import type { ActionPeriod } from './periods';
+import { datesIn, type Findings, type FoundDate } from './printed';
+import type { Verify } from './verify';
+
+interface Starts {
+  mentions: Mention[];
+  letterDate?: Mention;
+  /** The dates already found, among them the hearing or appointment that a period can run back from. */
+  dates: FoundDate[];
+}
+
+export interface Counted extends Findings {
+  periods: Facts['periods'];
+}
+
+export const asQuoted = ({ amount, unit, passage }: ActionPeriod) => ({
+  amount,
+  unit,
+  quote: { text: passage.text, page: passage.page },
+});
+
+/** Turns printed periods into deadlines. One that cannot be counted from a printed date is quoted, with a warning. */
+export async function countedDates(periods: ActionPeriod[], starts: Starts, verify: Verify): Promise<Counted> {
+  const printed = starts.dates.filter(({ role }) => role === 'deadline');
+  // A printed due date is the letter's own count of its period.
+  const open = periods.filter(
+    (period) => period.anchor === 'event' || !printed.some((date) => coversPeriod(date, period)),
+  );
+  // Of several periods for one purpose (30 days to reconsider, 90 to reopen), the shortest is the date to act by.
+  const isShortest = (period: ActionPeriod) =>
+    period.anchor === 'event' ||
+    period ===
+      minBy(
+        open.filter((other) => isSameMatter(other, period)),
+        costOf,
+      );
+
+  const counted: Counted = { dates: [], doubts: [], periods: [] };
+  for (const period of open) {
+    const spot = spotOf(period.passage);
+    if (!isShortest(period) || period.anchor === 'other') {
+      if (!counted.dates.some(({ sum }) => sum?.amount === period.amount)) counted.periods.push(asQuoted(period));
+      continue;
+    }
+    const from = await startOf(period, starts, verify);
+    const amountsIn = (text: string) => findPeriods(text).map(({ amount }) => String(amount));
+    if (!from || period.isGarbled || !(await verify(period.strand, String(period.amount), amountsIn))) {
+      counted.periods.push(asQuoted(period));
+      counted.doubts.push({ reason: 'period-uncounted', spot });
+      continue;
+    }
+    const { amount, unit, anchor, purpose, ifMailed } = period;
+    const before = anchor === 'event';
+    const date = countFrom(from, period, before ? -1 : 1);
+    if (printed.some((other) => other.date === date || (before && other.purpose === purpose))) continue;
+    const byMail =
+      ifMailed === undefined ? undefined : { amount: ifMailed, date: countFrom(from, { amount: ifMailed, unit }) };
+    const sum = {
+      amount,
+      unit,
+      from,
+      before: before || undefined,
+      fromService: anchor === 'service' || undefined,
+      ifMailed: byMail,
+    };
+    counted.dates.push({ role: 'deadline', purpose, date, printed: period.strand.text, spot, sum });
+    if (unit === 'business-days') counted.doubts.push({ reason: 'business-days', spot });
+  }
+  return { ...counted, periods: uniqueBy(counted.periods, ({ quote }) => quote.text) };
+}
+
+/** Paying, leaving and the end of a status are matters of their own; every other purpose is "answer this letter". */
+const matterOf = (purpose: FoundDate['purpose']) =>
+  purpose === 'pay' || purpose === 'depart' || purpose === 'status-ends' ? purpose : 'answer';
+const isSameMatter = (a: ActionPeriod, b: ActionPeriod) =>
+  a.anchor !== 'event' && matterOf(a.purpose) === matterOf(b.purpose);
+const coversPeriod = (date: FoundDate, period: ActionPeriod) =>
+  !date.purpose ||
+  matterOf(date.purpose) === matterOf(period.purpose) ||
+  (date.purpose === 'pay' && period.purpose !== 'appeal');
+
+const DAYS_IN = { days: 1, 'business-days': 1.4, months: 30, years: 365 };
+/** A period in the letter's own text, with a start that can be counted from, comes before any other. */
+const costOf = ({ amount, unit, anchor, passage }: ActionPeriod) =>
+  amount * DAYS_IN[unit] + (anchor === 'other' ? 1e4 : 0) + (passage.isSmallPrint ? 1e3 : 0);
+
+async function startOf(
+  period: ActionPeriod,
+  { mentions, letterDate, dates }: Starts,
+  verify: Verify,
+): Promise<Day | undefined> {
+  if (period.anchor === 'event') return dates.find(({ role }) => role === 'hearing' || role === 'appointment')?.date;
+  const following = mentions.find(({ passage, start }) => passage === period.passage && start >= period.end);
+  const served = mentions.find(
+    ({ labels, date = '', passage }) =>
+      !passage.isProse && SERVED.test(labels[0] ?? '') && date >= (letterDate?.date ?? ''),
+  );
+  const start = period.anchor === 'printed' ? following : (period.anchor === 'service' && served) || letterDate;
+  return start?.date && (await verify(start.strand, start.date, datesIn)) ? start.date : undefined;
+}

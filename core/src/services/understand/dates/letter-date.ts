@@ -1,0 +1,57 @@
+import { addDays, type Day } from '../../../utils/calendar';
+import { cue } from '../../../utils/cue';
+import { minBy } from '../../../utils/lists';
+import type { Mention } from './mentions';
+import { findTimes } from './parse-time';
+
+const OWN_DATE = cue(
+  '(notice|letter|decision|order|rfe|issue|mailing) date$',
+  'date of (this |the )?(notice|letter|decision|order|issue|issuance)$',
+  '^date (issued|mailed|sent|ordered)$',
+);
+const ISSUED = cue('^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( on)?$');
+const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');
+const DECIDED = cue(
+  '(decision|order) ~ (entered|issued|rendered|dated)( on)?$',
+  '(came before the court|so ordered|done and ordered|signed) ~ (on|this)( the)?$',
+  '^(dated|ordered) this$',
+);
+export const SERVED = cue(
+  '(date of|date) (service|served|mailing)$',
+  '(served|sent a copy|mailed a copy|handed) ~ (on|date)( the)?$',
+  '^served( on)?$',
+);
+
+/** A post-dated letter is possible; one from next month is an appointment. */
+const DAYS_AHEAD = 10;
+const HEAD_OF_PAGE = 0.3;
+
+/** The letter's own date, against which other dates are past or future and from which periods run. */
+export function letterDateOf(mentions: Mention[], today: Day): Mention | undefined {
+  const firstPage = mentions[0]?.passage.page;
+  const rankOf = (mention: Mention): number => {
+    const { labels, passage, before, after, date } = mention;
+    const [label = ''] = labels;
+    if (labels.slice(0, 2).some((text) => OWN_DATE.test(text)) && !passage.isProse && isOwnLabel(labels)) return 0;
+    if (date && date > addDays(today, DAYS_AHEAD)) return Infinity;
+    const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
+    if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
+    if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
+    if (isAtHead && !/[a-z]{2}/i.test(before + after) && !findTimes(after).length && !NAMES_ANOTHER_DATE.test(label))
+      return 2;
+    if (DECIDED.test(before)) return 4;
+    return labels.some((text) => SERVED.test(text)) ? 5 : Infinity;
+  };
+  const ranked = mentions.map((mention) => ({ mention, rank: rankOf(mention) })).filter(({ rank }) => rank < Infinity);
+  return minBy(ranked, ({ rank }) => rank)?.mention;
+}
+
+const NAMES_ANOTHER_DATE = cue(
+  'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
+  '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',
+  'date (and|of) (time|hearing|interview|appointment)',
+  'charging document',
+);
+
+/** A neighbouring cell's label is not this date's when a nearer label already names another date. */
+const isOwnLabel = ([nearest = '']: string[]) => !NAMES_ANOTHER_DATE.test(nearest) || OWN_DATE.test(nearest);

@@ -1,0 +1,64 @@
+import type { Day } from '../../../utils/calendar';
+import type { Letter, Passage } from '../layout/letter';
+import { neighbour } from '../layout/neighbours';
+import { sliceStrand, spotOf, type Strand } from '../layout/strand';
+import { findDates } from './parse-date';
+
+/** A date where it stands on the letter, with the words that can say what it is for. */
+export interface Mention {
+  passage: Passage;
+  strand: Strand;
+  start: number;
+  end: number;
+  date?: Day;
+  weekday?: number;
+  /** The passage's words from the date before this one, and up to the date after. */
+  before: string;
+  after: string;
+  /** `before`, then for a date in a table or form the labels around it, the likeliest first. */
+  labels: string[];
+}
+
+const LONGEST_LABEL = 90;
+const ROWS_UNDER_A_HEADER = 6;
+
+export function mentionsOf(letter: Letter): Mention[] {
+  return letter.passages.flatMap((passage) => {
+    const dates = findDates(passage.text);
+    return dates.map(({ start, end, date, weekday }, i) => {
+      const strand = sliceStrand(passage, start, end);
+      const before = passage.text.slice(dates[i - 1]?.end ?? 0, start);
+      const after = passage.text.slice(end, dates[i + 1]?.start);
+      const standsAlone = i === 0 && !passage.isProse && before.split(' ').length <= 3;
+      const labels = [before, ...(standsAlone ? labelsAround(letter, passage, strand) : [])].filter((text) =>
+        /[a-z]/i.test(text),
+      );
+      return { passage, strand, start, end, date, weekday, before, after, labels };
+    });
+  });
+}
+
+const hasDate = ({ text }: Passage) => findDates(text).length > 0;
+
+function labelsAround(letter: Letter, passage: Passage, strand: Strand): string[] {
+  const left = neighbour(letter, passage, 'left');
+  const above = headerAbove(letter, passage);
+  // Paper forms name a blank underneath it: "(Date)".
+  const caption = neighbour(letter, passage, 'below', spotOf(strand).box);
+  const leftFirst = left?.text.endsWith(':') && !above?.text.endsWith(':');
+  return [...(leftFirst ? [left, above] : [above, left]), caption && isCaption(caption) ? caption : undefined]
+    .filter((label): label is Passage => label !== undefined && !hasDate(label))
+    .filter((label) => label.text.endsWith(':') || (!label.text.endsWith('.') && label.text.length <= LONGEST_LABEL))
+    .map(({ text }) => text);
+}
+
+const isCaption = ({ text }: Passage) => /^\(.*\)$/.test(text);
+
+/** The passage above, or the header of a column of bare dates. */
+function headerAbove(letter: Letter, passage: Passage): Passage | undefined {
+  let above = neighbour(letter, passage, 'above');
+  for (let row = 0; above && row < ROWS_UNDER_A_HEADER && findDates(above.text)[0]?.start === 0; row++) {
+    above = neighbour(letter, above, 'above');
+  }
+  return above;
+}

@@ -1,0 +1,114 @@
+import { cue, lastCue } from '../../../utils/cue';
+import type { DateFact } from '../../../utils/facts';
+import type { Letter, Passage } from '../layout/letter';
+import { sliceStrand, type Strand } from '../layout/strand';
+import { findPeriods, type PrintedPeriod } from './parse-period';
+import { isOtherPartys } from './roles';
+import { PURPOSES } from './wording';
+
+/** A printed period within which the holder must act. */
+export interface ActionPeriod extends PrintedPeriod {
+  passage: Passage;
+  strand: Strand;
+  /** What it runs from. `event` runs back from the hearing or appointment; `printed` from a date that follows it. */
+  anchor: 'letter' | 'service' | 'event' | 'printed' | 'other';
+  purpose: DateFact['purpose'];
+  /** The longer period allowed when the letter came by mail. */
+  ifMailed?: number;
+}
+
+const OPENS_PERIOD = cue(
+  '(within|inside|in|have|has|granted|allowed|given|afforded|allow|give you|giving you|than|up to|least|due|terminates?|ends?|expires?|is|by) (a |the )?(period of |maximum of |next |full )?$',
+);
+const ANCHORS = {
+  letter: cue(
+    '(this|the|our|its|today s) (date|letter|notice|decision|order|request|denial|refusal|email|message)',
+    'today|above date|notice date|oral decision',
+  ),
+  service: cue('service|served|mailing|mailed|receipt|receiv(e|ing)'),
+};
+const RUNS_FROM =
+  /^[\s,)]*(?:\([^)]*\)[\s,]*)?(?:[\w\s,]{0,40}? if [\w\s]{0,40}?mail\w*[\s,)]*)?(?:counted |counting |calculated |measured |starting |running )?(?:of|from|after|following)\b/i;
+const RUNS_BACK =
+  /^[\s,)]*(?:before|prior to|in advance of|ahead of)\b[^.;]{0,40}\b(?:hearing|interview|appointment|trial|that date)/i;
+const BY_MAIL = cue('(if|when|where) ~ (mail|mailed)', 'by mail', 'for mailing');
+const ENDS_STATUS = cue('parole ~ (terminates?|terminated|ends?|expires?)');
+
+/** Periods that are no deadline for the holder: standing rules, the agency's own pace, and the past. */
+const NO_DEADLINE = cue(
+  '(you|respondent|he|she) (move|moves|change|changes)',
+  '(change|changes|changing) (of|in|to|your) ~ address',
+  'address change|new address|moving|ar-11|eoir-33',
+  'if you (do|have) not (receive|received|hear|heard|get)',
+  '(we|uscis|office|it|court|board) (will|should|usually|normally|generally|expects? to) (mail|send|issue|notify|decide|contact|schedule|make|take|resume|review)',
+  'you (should|will) (receive|get|hear)',
+  '(were|was) (given|granted|allowed|afforded|advised|due|required|issued|sent|notified|told)',
+  '(gave|allowed|advised|notified|informed|afforded|asked) you',
+  '(you|petitioner|applicant) (did not|failed to|had)',
+  '(should|if) you (miss|fail to appear|do not appear)',
+  '(not|never) (received?|filed|submitted) within ~ (was|were)',
+  'been (pending|more than)|imprisonment|prison|barred|bar|ineligible for',
+  '(arrival|arriving|coming|entry|entering) ~ (united states|country)',
+);
+
+export function periodsOf(letter: Letter): ActionPeriod[] {
+  const periods = letter.passages.flatMap((passage) => {
+    const printed = findPeriods(passage.text);
+    return printed.flatMap((period, i) => {
+      const before = passage.text.slice(0, period.start);
+      const after = passage.text.slice(period.end);
+      if (!OPENS_PERIOD.test(before) && !RUNS_FROM.test(after) && !RUNS_BACK.test(after)) return [];
+      if (NO_DEADLINE.test(passage.text) || isOtherPartys({ labels: [before], passage }, letter)) return [];
+      const purpose = ENDS_STATUS.test(before) ? 'status-ends' : purposeOf(before, after);
+      if (!purpose) return [];
+      // "30 days (33 days if mailed) from the date of this letter" names its start once, after both.
+      const last = printed.slice(i).findLast((other) => other.start - period.end < 60) ?? period;
+      const anchor = anchorOf(RUNS_FROM.test(after) || RUNS_BACK.test(after) ? after : passage.text.slice(last.end));
+      const strand = sliceStrand(passage, period.start, period.end);
+      return { ...period, passage, strand, anchor, purpose };
+    });
+  });
+  return periods.flatMap((period) =>
+    isMailingAlternative(period, periods) ? [] : { ...period, ifMailed: mailedAmount(period, letter) },
+  );
+}
+
+function purposeOf(before: string, after: string): DateFact['purpose'] {
+  const sentence = `${before} ${after}`;
+  if (PURPOSES.appeal.test(before) || /^[^.;]{0,90}\bto (?:file an? )?(?:appeal|motion)/i.test(after)) return 'appeal';
+  const purpose =
+    lastCue(PURPOSES, before) ??
+    (Object.keys(PURPOSES) as (keyof typeof PURPOSES)[]).find((id) => PURPOSES[id].test(after));
+  return purpose ?? (/\b(?:must|have|has to|due)\b/i.test(sentence) ? 'respond' : undefined);
+}
+
+function anchorOf(after: string): ActionPeriod['anchor'] {
+  if (RUNS_BACK.test(after)) return 'event';
+  const link = RUNS_FROM.exec(after);
+  // With no start named, a period in a dated letter runs from that date at the earliest.
+  if (!link) return /^[\s,)]*(?:before|prior to)\b/i.test(after) ? 'other' : 'service';
+  const start = after.slice(link[0].length, link[0].length + 60).split(/[,;(]| to (?!you)| in which | or /)[0] ?? '';
+  if (/^\s*(?:[A-Z][a-z]+\.? \d|\d)/.test(start)) return 'printed';
+  if (ANCHORS.service.test(start)) return 'service';
+  return ANCHORS.letter.test(start) || /\bdate (?:at the top|above|shown|printed|on)/i.test(start) ? 'letter' : 'other';
+}
+
+const MAILING_DAYS = [3, 14];
+const isLongerByMail = (longer: number, period: ActionPeriod) =>
+  period.unit === 'days' && MAILING_DAYS.includes(longer - period.amount);
+
+const isMailingAlternative = (period: ActionPeriod, periods: ActionPeriod[]) =>
+  BY_MAIL.test(period.passage.text) &&
+  periods.some(
+    (other) => Math.abs(other.passage.index - period.passage.index) <= 1 && isLongerByMail(period.amount, other),
+  );
+
+/** "(33 if mailed)" has no unit of its own, so any number in this sentence or the next will do. */
+function mailedAmount(period: ActionPeriod, letter: Letter): number | undefined {
+  const texts = [period.passage.text.slice(period.end), letter.passages[period.passage.index + 1]?.text ?? ''];
+  return texts
+    .filter((text) => BY_MAIL.test(text))
+    .flatMap((text) => text.match(/\b\d{2,3}\b/g) ?? [])
+    .map(Number)
+    .find((amount) => amount - period.amount === MAILING_DAYS[0]);
+}

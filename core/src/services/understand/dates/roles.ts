@@ -1,0 +1,111 @@
+import { addDays, type Day } from '../../../utils/calendar';
+import { lastCue } from '../../../utils/cue';
+import type { DateRole } from '../../../utils/facts';
+import type { KindCues } from '../kind/cues';
+import type { Letter } from '../layout/letter';
+import { SERVED } from './letter-date';
+import type { Mention } from './mentions';
+import * as wording from './wording';
+
+/** `event` becomes a hearing, biometrics or an appointment once all of a letter's events are known. */
+export type Role = Exclude<DateRole, 'hearing' | 'biometrics' | 'appointment' | 'other'> | 'event';
+
+export interface Setting {
+  letter: Letter;
+  cues: KindCues;
+  letterDate?: Day;
+  today: Day;
+}
+
+/** With no date on the letter, a date this long ago is taken for history unless a label says otherwise. */
+const RECENT_DAYS = 120;
+
+export function roleOf(mention: Mention, previous: Role | undefined, hasTime: boolean, setting: Setting): Role {
+  const { date, before, passage } = mention;
+  const lead = leadOf(mention);
+  if (isFormStamp(mention, setting.letter)) return 'history';
+  if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) return 'expiry';
+  if (
+    lead === 'valid-from' ||
+    (/\bfrom\W*$/i.test(before) && /^\W*(?:to|through|until)\W*$/i.test(mention.after) && !setting.cues.event)
+  ) {
+    return 'valid-from';
+  }
+  if (wording.NO_DUTY.test(passage.text.slice(0, mention.start))) return 'history';
+  if (lead === 'expiry' && (!passage.isProse || !isPast(date, setting))) return 'expiry';
+  if ((hasTime || lead === 'event') && isCalledOff(mention, setting.letter)) return 'cancelled';
+  if (lead === 'history' && !hasTime) return 'history';
+  if (
+    isPast(date, setting, lead === 'deadline' || lead === 'event' || hasTime) ||
+    (wording.LEADS.history.test(before) && SERVED.test(before))
+  )
+    return 'history';
+  if (lead === 'deadline')
+    return isOtherPartys(mention, setting.letter)
+      ? 'history'
+      : isCalledOff(mention, setting.letter)
+        ? 'cancelled'
+        : 'deadline';
+  if (hasTime || lead === 'event') return 'event';
+  if (isCalledOff(mention, setting.letter)) return 'cancelled';
+  return /^\W*(?:is|as) (?:the|your) (?:last day|deadline|due date)/i.test(mention.after) ? 'deadline' : 'unknown';
+}
+
+/** What the nearest telling label, or the words leading up to the date, call it. */
+export function leadOf({ labels, passage }: Mention) {
+  for (const label of labels) {
+    // "By 4:00 PM on" leads up to a deadline just as "by" does.
+    const words = label.replace(/\b\d{1,2}(?::\d\d)? ?[ap]\.? ?m\.?(?: \w{2,8}(?: time)?)?(?=,? on\b)/i, '');
+    const lead = lastCue(wording.LEADS, passage.isProse ? words.slice(-120) : words);
+    if (lead) return lead;
+  }
+  return undefined;
+}
+
+function isPast(date: Day | undefined, { letterDate, today }: Setting, isCalledFor = false): boolean {
+  if (!date) return false;
+  return letterDate ? date <= letterDate : !isCalledFor && date < addDays(today, -RECENT_DAYS);
+}
+
+function isFormStamp({ before, passage, labels }: Mention, letter: Letter): boolean {
+  if (passage.isProse) return wording.FORM_STAMP.test(before) && /OMB|\bRev\b|edition/i.test(before);
+  const lines = letter.passages.slice(Math.max(0, passage.index - 3), passage.index);
+  return (
+    wording.FORM_STAMP.test(before) || (/expir/i.test(labels[0] ?? '') && lines.some(({ text }) => /\bOMB/i.test(text)))
+  );
+}
+
+/** An appointment that the letter names only to move it or call it off. */
+function isCalledOff(mention: Mention, letter: Letter): boolean {
+  const { passage, labels, before, after } = mention;
+  const age = labels.map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label)).find(Boolean);
+  if (age) return age === 'former';
+  if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
+  const rest = after.split(/\b(?:if|unless)\b/i)[0] ?? '';
+  if (wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, ''))) return true;
+  const next = letter.passages[passage.index + 1];
+  const isLastInSentence = mention.end + after.length === passage.text.length;
+  return (
+    isLastInSentence &&
+    next?.paragraph === passage.paragraph &&
+    wording.POINTS_BACK.test(next.text) &&
+    wording.CALLED_OFF.test(next.text) &&
+    !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior)\b/i.test(next.text)
+  );
+}
+
+/** The government's own deadline, as for its brief, is not the holder's. */
+export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'passage'>, letter: Letter): boolean {
+  const subject = passage.isProse ? (labels[0] ?? '') : labels.join(' ');
+  const governmentAppealed = letter.find(wording.GOVERNMENT_APPEALED).length > 0;
+  if (governmentAppealed && wording.OPPOSING_PARTY.test(subject)) return false;
+  if (governmentAppealed && wording.APPEALING_PARTY.test(subject)) return true;
+  // "Pay the Department by" and "serve it on DHS by" name the government as the receiver.
+  const actor = subject.replace(
+    /\b(?:to|with|on|by|pay|at)\s+(?:the\s+)?(?:U\.?S\.?\s+)?(?:DHS|Department|government)[\w ]*/gi,
+    '',
+  );
+  const firstParty = /\b(?:you|your|respondent|applicant|parties|party|DHS|government|department)/i.exec(actor);
+  const opening = actor.slice(0, (firstParty?.index ?? 0) + 32).replace(/\b(?:to|on) (?:the )?respondent.*/i, '');
+  return wording.PARTIES.other.test(opening) && !wording.PARTIES.holder.test(opening) && !/\byou\b/i.test(actor);
+}

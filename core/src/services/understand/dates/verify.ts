@@ -1,0 +1,35 @@
+import type { Lens } from '../../../utils/reading';
+import type { Page } from '../layout/letter';
+import { spotsOf, type Strand, weakestOf } from '../layout/strand';
+import { isBlurry } from '../pages';
+
+/** Whether a value that was read from the strand can be shown. `valuesIn` reads such values out of a text. */
+export type Verify = (
+  strand: Strand,
+  value: string,
+  valuesIn: (text: string) => (string | undefined)[],
+) => Promise<boolean>;
+
+/** The least certain character must reach this when every second reading agrees, and when none can be made. */
+const WHEN_CONFIRMED = 0.6;
+const WHEN_ALONE = 0.9;
+
+export function verifierFor(pages: Page[], lens?: Lens): Verify {
+  return async (strand, value, valuesIn) => {
+    const spots = spotsOf(strand);
+    const page = pages.find(({ number }) => number === spots[0]?.page);
+    if (!page || page.source === 'text') return true;
+    const weakest = weakestOf(strand);
+    if (weakest < WHEN_CONFIRMED) return false;
+
+    // A value that wraps has a spot on each line; each way of reading gives one text for each.
+    const parts = lens ? await Promise.all(spots.map((spot) => lens.readAgain(spot))) : [];
+    const readings = (parts[0] ?? []).map((_, way) =>
+      valuesIn(parts.map((texts) => texts[way] ?? '').join(' ')).filter(Boolean),
+    );
+    const agreeing = readings.filter((values) => values.includes(value)).length;
+    if (readings.some((values) => values.length && !values.includes(value))) return false;
+    if (isBlurry(page)) return weakest >= WHEN_ALONE && agreeing > 0 && agreeing === readings.length;
+    return agreeing > 0 || weakest >= WHEN_ALONE;
+  };
+}

@@ -1,0 +1,103 @@
+import { cue } from '../../../utils/cue';
+
+// The words by which a letter says what a date or period is for.
+
+/** Words that lead up to a date. The one nearest to the date counts. */
+export const LEADS = {
+  expiry: cue(
+    '(valid|good|authorized|admitted|admit|paroled|extended|stay) (to|until|through|thru)( date)?',
+    'expir(es|e|y|ation|ing)( date)?( on)?',
+    '(status|parole|authorization|validity|stay|card|permit) ~ (ends?|terminates?|terminated|until|through)( on| effective| as of)?',
+    '(termination|end) date',
+  ),
+  'valid-from': cue('valid from', '(validity|valid|approved|authorized) (period|dates?|for|from)', 'start date'),
+  deadline: cue(
+    '(by|before|until)( the)?( close of business| end of (the )?(business )?day)?( on)?( the)?( this date| the following date| date)?$',
+    '(no|not) later than',
+    'on or before',
+    'due',
+    'deadlines?',
+    'last (day|date)',
+    '(respond|response|reply|pay|payment|filing|call up|appeal|return|submit|submission|cut off) (by|date)',
+  ),
+  event: cue(
+    'hearing|interview|appointment|ceremony|oath|check in|report|reporting|appear|appearance|surrender|pick up|biometrics?|fingerprint(s|ing)?',
+    '(re)?scheduled|date and time|date time|day and date|time and hour|^when|come|present yourself|deliver|return',
+  ),
+  history: cue(
+    'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|of (entry|arrival|filing|admission))',
+    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed)( (on|as of))?( or about)?( the)?$',
+    'passport ~ expir(es|y|ation)( date)?',
+  ),
+};
+
+/** A form's edition and its paperwork approval are printed on every copy. */
+export const FORM_STAMP = cue('omb', '(rev|revised|edition|version)( date)?$', 'form (i|n|g|ds|eoir) ?#(a|b|c|d|e)?$');
+
+/** A date to watch the mail by, or from which a rule or right begins: nothing is lost on that day. */
+export const NO_DUTY = cue(
+  'if you (do|have) not (receive|received|hear|heard|get)',
+  '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
+  '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
+  '(code|link) ~ (expires?|valid|lapses|works)',
+  'office ~ (closed|closes|reopens?)',
+);
+
+export const FORMER = cue(
+  'previous(ly)?|original(ly)?|earlier|formerly|former|prior (date|hearing|appointment|interview)|old',
+  '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
+  '(cancell?ed|vacated|withdrawn|descheduled|cancellation|superseded|replaces|supersedes|instead of|rather than)',
+  '(told|asked) you to',
+  '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
+);
+export const CURRENT = cue(
+  'new|now|instead$|revised|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
+  '^to$',
+);
+export const CALLED_OFF = cue(
+  '(is|was|been|are|being|stands) (hereby |now |therefore )?(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|(taken|removed) (off|from))',
+  '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
+  'no longer',
+  'will not (take place|be held|go forward)',
+  '^(cancell?ed|vacated)',
+);
+export const POINTS_BACK = cue(
+  '^(that|this|the above|the earlier|the original|it)',
+  '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
+);
+export const STAY_AWAY = cue('(do|should) not (appear|come|go|report|attend)');
+export const TO_BE_SET = cue('to be (set|determined|scheduled|announced|calendared|assigned)', 'tbd|tba');
+
+export const EVENTS = {
+  biometrics: cue(
+    'biometrics?|fingerprint(s|ing)?|asc|vac|ofc|(application support|applicant service|visa application) center',
+  ),
+  hearing: cue('hearing|immigration (judge|court)|trial|master|merits'),
+  appointment: cue('interview|ceremony|oath|check in|report|reporting|surrender|pick up|consular appointment'),
+};
+
+export const PURPOSES = {
+  appeal: cue('appeals?|motions?|petition for review|i-290b|n-336|eoir-2(6|9)|request (for )?a hearing'),
+  pay: cue('pay|paid|payment|bond|amount due'),
+  depart: cue('depart|departure|leave'),
+  file: cue('file|filed|filing|briefs?|pleadings|applications?|exhibits|witness list'),
+  respond: cue(
+    'respond|response|reply|answer|evidence|submit|resubmit|send|provide|rebuttal|contact|contest|argument|explanation',
+  ),
+};
+
+export const PARTIES = {
+  other: cue(
+    'dhs|the government|government s|department of homeland security|the department|opposing party|chief counsel|opla|appellee',
+  ),
+  holder: cue(
+    'you|your|respondents?|applicants?|petitioner|(both|the|all) parties|each (party|side)|either party|both sides|appealing party|appellant',
+  ),
+};
+export const OPPOSING_PARTY = cue('opposing party|appellee');
+export const APPEALING_PARTY = cue('appealing party|appellant');
+export const GOVERNMENT_APPEALED = cue(
+  '(appeal|appealed) (was )?(filed )?by (the )?(dhs|department|government)',
+  '(dhs|government|security) (s|has|filed an) appeal(ed)?',
+  '(filed by|appealing party) (the )?dhs',
+);

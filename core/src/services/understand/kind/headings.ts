@@ -1,0 +1,70 @@
+import { cue, squash } from '../../../utils/cue';
+import { occursWithSlips } from '../../../utils/near-match';
+import type { Letter, Passage } from '../layout/letter';
+import { valuePlaces } from '../layout/neighbours';
+
+export interface Heading {
+  letters: string;
+  /** 1 for the letter's own title or "Notice Type"; less for a line that may head only a section. */
+  weight: number;
+}
+
+export interface Title {
+  /** Squashed pieces that must appear in this order. */
+  pieces: string[];
+  isWhole: boolean;
+}
+
+const TYPE_LABEL =
+  /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
+const LISTS_OTHER_PAPERS = cue(
+  '^(enclosures?|encl|enclosed|attachments?|cc|see)',
+  '^(if|what|how|why|when|this is not|not a)',
+);
+
+/** Spells out a title's choices: `notice of (denial|decision)` gives two titles. */
+export function titleOf(phrase: string): Title[] {
+  const choice = /\(([^()]*)\)/.exec(phrase);
+  if (!choice) return [{ pieces: phrase.split('~').map(squash), isWhole: phrase.startsWith('=') }];
+  return (choice[1] ?? '').split('|').flatMap((option) => titleOf(phrase.replace(choice[0], option)));
+}
+
+export function headingsOf(letter: Letter): Heading[] {
+  const firstPage = letter.passages[0]?.page;
+  const bodyStart = letter.passages.find(({ isProse, text }) => isProse && text.length > 90)?.index ?? Infinity;
+  return letter.passages.flatMap((passage) => {
+    if (passage.isProse || LISTS_OTHER_PAPERS.test(passage.text)) return [];
+    const label = TYPE_LABEL.exec(passage.text)?.[0];
+    if (label !== undefined) {
+      const value = passage.text.slice(label.length) || valuePlaces(letter, passage)[0]?.text;
+      return value ? [{ letters: squash(value), weight: 1 }] : [];
+    }
+    const isAtTop = passage.page === firstPage && passage.index < bodyStart;
+    const weight = (isAtTop ? 0.8 : 0.4) + (standsOut(passage) ? 0.2 : 0);
+    if (passage.isItem && !passage.isTicked) return [];
+    // "Denial - Form I-485" holds a title of its own before the dash.
+    const parts = passage.text.split(/ ?[|:(–—] ?| - /);
+    return [passage.text, ...(parts.length > 1 ? parts : [])].map((text) => ({ letters: squash(text), weight }));
+  });
+}
+
+const standsOut = ({ size, text }: Passage) => size > 1.12 || text === text.toUpperCase();
+
+/** How well the best heading shows one of the titles, from 0 to 1. */
+export function titleStrength(titles: Title[], headings: Heading[]): number {
+  let best = 0;
+  for (const heading of headings) {
+    if (heading.weight <= best) continue;
+    for (const title of titles) best = Math.max(best, heading.weight * likeness(title, heading.letters));
+  }
+  return best;
+}
+
+function likeness({ pieces, isWhole }: Title, letters: string): number {
+  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+  const slips = Math.floor(length / 11);
+  if (letters.length < length - slips || (isWhole && letters.length > length + slips)) return 0;
+  let from = 0;
+  if (pieces.every((piece) => (from = letters.indexOf(piece, from) + 1))) return 1;
+  return slips && occursWithSlips(pieces.join(''), letters, slips) ? 0.8 : 0;
+}

@@ -1,0 +1,81 @@
+import { cue, fold } from '../../../utils/cue';
+import type { Doubt, Facts } from '../../../utils/facts';
+import { KIND_IDS, type KindId } from '../../../utils/kinds';
+import { unique } from '../../../utils/lists';
+import type { Letter } from '../layout/letter';
+import type { Clues } from './clues';
+import { KIND_CUES } from './cues';
+import { scamSignsOf } from './scam';
+import { type Score, scoreKinds } from './score';
+
+export interface Recognition {
+  kind: KindId;
+  confidence: number;
+  doubt?: Doubt['reason'];
+  scamSigns: Facts['scamSigns'];
+}
+
+/** Fewer points than this name no kind. */
+const ENOUGH = 5.5;
+/** Fewer points than this, or a smaller lead, name a kind with a warning. */
+const SURE = 7.5;
+const SURE_LEAD = 2.5;
+/** A kind wins over one that it `beats` from this far behind. */
+const HEAD_START = 3.5;
+const UNSURE = 0.5;
+
+const IMMIGRATION_WORDS = cue(
+  'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number',
+);
+const ORDER_OUTCOME = cue('removed|granted|denied|terminated|dismissed|depart|voluntarily|absentia');
+const ORDER = 'court-order-unclear';
+
+export function recognise(letter: Letter, clues: Clues): Recognition {
+  const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length >= 2;
+  const scamSigns = isAboutImmigration ? scamSignsOf(letter) : [];
+  const unsure = (kind: KindId, doubt: Doubt['reason'] = 'kind-unsure') => ({
+    kind,
+    confidence: UNSURE,
+    doubt,
+    scamSigns,
+  });
+  if (scamSigns.length) return unsure('suspected-scam');
+  if (!isAboutImmigration) return unsure('not-a-notice');
+
+  const scores = scoreKinds(letter, clues);
+  const best = winnerOf(scores);
+  if (!best || best.points < ENOUGH) return unsure(clues.sender.isOnLetterhead ? 'unknown-notice' : 'not-a-notice');
+  const kind = KIND_IDS.find((id) => id === best.id);
+  if (!kind || kind === 'not-a-notice') return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
+  if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
+    return unsure(ORDER, letter.hasCheckBoxes ? 'marks-unreadable' : 'kind-unsure');
+  }
+
+  const rival = scores.find((score) => score !== best && !givesWay(score, best));
+  const lead = best.points - (rival?.points ?? 0);
+  // Anyone can write about a letter; without a letterhead, only a letter's own title and words will do.
+  const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
+  if (best.points < needed || lead < SURE_LEAD) return unsure(kind);
+  return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
+}
+
+const isOutcome = ({ id }: Score) => KIND_CUES[id]?.extends === ORDER;
+const beats = (a: Score, b: Score) => KIND_CUES[a.id]?.beats.includes(b.id) ?? false;
+const givesWay = (score: Score, best: Score) => KIND_CUES[best.id]?.extends === score.id || beats(best, score);
+
+function winnerOf(scores: Score[]): Score | undefined {
+  let best = scores[0];
+  for (const score of scores.slice(1)) {
+    const isNear = best && score.points >= Math.max(ENOUGH, best.points - HEAD_START);
+    // A plain title outranks what the body recalls of other letters.
+    if (best && isNear && beats(score, best) && (score.titled >= best.titled || isOutcome(score))) best = score;
+  }
+  return best;
+}
+
+/** One form serves every outcome of a hearing, so the outcome counts only if no other is stated or may be ticked. */
+function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boolean {
+  const stated = scores.filter((score) => isOutcome(score) && score.isStated && score !== best && !beats(best, score));
+  const mayBeTicked = unique(letter.unclearChoices).some((choice) => ORDER_OUTCOME.findAll(fold(choice)).length);
+  return !stated.length && !mayBeTicked;
+}

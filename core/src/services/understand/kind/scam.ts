@@ -1,0 +1,67 @@
+import { type Cue, cue } from '../../../utils/cue';
+import type { Facts } from '../../../utils/facts';
+import type { Letter, Passage } from '../layout/letter';
+
+type Sign = Facts['scamSigns'][number];
+
+// Real letters demand money, threaten arrest and set short deadlines too. What tells is who gets the money, and how.
+const SIGNS: Partial<Record<Sign, Cue>> = {
+  'untraceable-payment': cue(
+    '(gift|prepaid|itunes|apple|google play|steam|amazon|target|walmart|green dot|vanilla) (debit |gift )?cards?',
+    'western union|moneygram|money gram|zelle|venmo|cash app|bitcoin|crypto(currency)?|usdt|btc',
+    '(pay|send|sent|payment|paid) ~ (by|via|through|using) paypal',
+  ),
+  'pay-a-person': cue(
+    '(payable|made out|pay|paid|send|sent|wire|wired|transfer) ~ to (officer|agent|mr|mrs|ms|our agent|my|the personal)',
+    'personal (bank )?account of',
+    '(pay|payment) ~ (over the phone|by (tele)?phone)',
+  ),
+  'asks-password': cue(
+    '(send|reply|provide|give|tell|confirm|verify|share|email|text|write|read|submit|return|supply|forward|call) ~ (passwords?|passcode|login (details|credentials)|(verification|security|one time|two step) code)',
+    '^(uscis|myuscis|account|online account) (account )?password$',
+  ),
+  secrecy: cue('(keep|remain) ~ (secret|confidential) ~ (lawyers?|attorneys?|family)', 'tell (no one|nobody)'),
+  'messaging-app': cue('whatsapp|telegram|facebook messenger|wechat'),
+  'lottery-win': cue('(you|your name) ~ (won|winner|selected|chosen) ~ (lottery|lucky draw)', 'lottery winner'),
+  'guaranteed-result': cue(
+    '(we|payment) guarantees? ~ (approval|green card|visa)',
+    'guaranteed (approval|green card|visa)',
+    '(approval|green card|visa) (is )?(100 )?guaranteed',
+    '(jump|skip) the (queue|line)',
+  ),
+};
+const SECRECY_ORDER = cue('do not (tell|contact|discuss|inform|consult|call) ~ (lawyers?|attorneys?)');
+const WARNS_OF_SCAMS = cue(
+  'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|is (a )?fraud',
+  '^(anyone|if (anyone|someone))',
+  'report (it|them)',
+);
+const DISOWNS = cue('never|not|nobody|no one|cannot|nor|no (officer|employee|official)');
+const PAYS = cue('pay|payment|fee|charge');
+const OFFICIAL_LOOKING_HOST =
+  /(?:[\w-]+\.)*[\w-]*(?:uscis|dhs-|ice-?gov|eoir-|immigration-?(?:gov|dept|office))[\w-]*(?:\.[\w-]+)*\.(?:com|org|net|info|us|online|site|co)\b(?!\.gov)|(?:uscis|dhs|ice|officer|immigration)[\w.-]*@(?:gmail|yahoo|outlook|hotmail|proton)\b/i;
+
+/** The signs of a scam that the letter shows. A real letter's warning about scams is not one. */
+export function scamSignsOf(letter: Letter): Sign[] {
+  const isDemand = (passage: Passage, end: number) =>
+    !WARNS_OF_SCAMS.test(passage.text) &&
+    !DISOWNS.test(clauseUpTo(passage.text, end)) &&
+    !isRefusal(passage.text.slice(end));
+  const signs = (Object.entries(SIGNS) as [Sign, Cue][])
+    .filter(([, sign]) => letter.find(sign).some(({ passage, end }) => isDemand(passage, end)))
+    .map(([id]) => id);
+  const asksForMoney = letter.find(PAYS).length > 0;
+  if (asksForMoney && !signs.includes('secrecy') && letter.find(SECRECY_ORDER).length) signs.push('secrecy');
+  const usesLookAlike = letter.passages.some((passage) => {
+    const host = OFFICIAL_LOOKING_HOST.exec(passage.text);
+    return host && isDemand(passage, host.index);
+  });
+  return usesLookAlike ? [...signs, 'look-alike-address'] : signs;
+}
+
+const clauseUpTo = (text: string, end: number) =>
+  text
+    .slice(0, end)
+    .split(/;|\b(?:but|so|instead|only)\b|, (?=(?:you|send|pay|buy)\b)/i)
+    .at(-1) ?? '';
+const isRefusal = (rest: string) => /^[^;]{0,60}\b(?:not|never) (?:be )?accepted/i.test(rest);

@@ -1,0 +1,51 @@
+import { type Cue, cue } from '../../utils/cue';
+import type { Hit, Letter } from './layout/letter';
+
+const CONDITION = cue(
+  'if',
+  'unless',
+  'whether',
+  'in the event',
+  'in case',
+  'should (you|the|we|a)',
+  '(failure|failing) to',
+  'otherwise',
+  '^(when|once|until|after|before) (you|your|we|the|a|an|this|it|uscis)',
+  '(anyone|someone|people|those|persons?|aliens?|applicants?|respondents?) (who|that|whose)',
+  '^(a person|an alien|anyone|someone|any)',
+);
+const UNREAL = cue(
+  'may',
+  'might',
+  'could',
+  'can',
+  'would',
+  'will',
+  'not',
+  'no',
+  'never',
+  'cannot',
+  'nor',
+  'neither',
+  'without',
+  'nothing',
+);
+const WORDS_THAT_BIND = 5;
+
+/** Whether the match states something, rather than denying it or saying what could happen. */
+export function isStated({ passage, start, end, between }: Hit): boolean {
+  const before = passage.text.slice(0, start);
+  const clause = before.split(/[,;:]| (?:and|but|so) /).at(-1) ?? '';
+  const justBefore = clause.trim().split(' ').slice(-WORDS_THAT_BIND).join(' ');
+  return (
+    !CONDITION.test(before) &&
+    !CONDITION.test(`- x ${between}`) &&
+    !UNREAL.test(`${justBefore} ${between}`.replace(/\bmay +[io\d]{1,2}\b|\bno\.? ?:? ?a?\d/gi, '')) &&
+    !/^[ ,]*(?:only )?(?:if|unless)\b/i.test(passage.text.slice(end))
+  );
+}
+
+/** The places where the letter states the cue. */
+export const statementsOf = (letter: Letter, statement: Cue) => letter.find(statement).filter(isStated);
+
+export const isConditional = (text: string) => CONDITION.test(text);

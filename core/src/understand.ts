@@ -1,0 +1,2 @@
+export { understand } from './services/understand';
+export { secretSpots } from './services/understand/access-codes';

@@ -1,0 +1,145 @@
+import { describe, expect, test } from 'vitest';
+import { understand } from '../../src/understand';
+import { doubts, keyDates, read, TODAY, typedPage } from './typed-page';
+
+const hearing = (body) =>
+  `BOSTON IMMIGRATION COURT\n\nDate: 01/04/2027\n\nNOTICE OF MASTER CALENDAR HEARING\n\n${body}`;
+const request = (body, date = 'Notice Date: 01/04/2027') =>
+  `U.S. Citizenship and Immigration Services\n\n${date}\n\nREQUEST FOR EVIDENCE\n\n${body}`;
+const answer = async (...pages) => {
+  const facts = await read(...pages);
+  return [...keyDates(facts), ...doubts(facts)];
+};
+const JUNE = 'hearing 2027-06-01 13:00';
+
+describe('the hearing date', () => {
+  test.each([
+    ['under its label', 'Date of birth     Hearing date     Time\n03/04/1990        06/01/2027       1:00 PM'],
+    ['beside its label', 'Hearing date:     06/01/2027\nHearing time:     1:00 PM'],
+    ['after its time', 'Your hearing will be held at 1:00 PM on June 1, 2027.'],
+    [
+      'wrapped over two lines',
+      'The judge has looked at the calendar and will hear you on Tuesday, June\n1, 2027 at 1:00 PM.',
+    ],
+    ['after a move', 'Your hearing has been moved from March 4, 2027 at 8:30 AM to June 1, 2027 at 1:00 PM.'],
+    ['after an old date', 'Your hearing on March 4, 2027 at 8:30 AM has been rescheduled to June 1, 2027 at 1:00 PM.'],
+    ['before an old date', 'Come on June 1, 2027 at 1:00 PM instead of March 4, 2027 at 8:30 AM.'],
+    [
+      'in a table of old and new',
+      'Original hearing     07/06/2027     8:30 AM\nNew hearing          06/01/2027     1:00 PM',
+    ],
+    ['beside a ticked box', '☐ March 4, 2027 at 8:30 AM\n☒ June 1, 2027 at 1:00 PM'],
+  ])('is found %s', async (_, body) => expect(await answer(hearing(body))).toEqual([JUNE]));
+
+  test.each([
+    ['a wrong weekday', 'Your hearing is on Monday, June 1, 2027 at 1:00 PM.', ['date-conflict']],
+    ['a year far away', 'Your hearing is on June 1, 2077 at 1:00 PM.', ['date-conflict']],
+    ['a year before the letter', 'Hearing date:     06/01/2021\nTime:     1:00 PM', ['date-conflict']],
+    ['a lost digit', 'Your hearing is on June ?, 2027 at 1:00 PM.', ['date-unreadable']],
+    ['no date beside the label', 'Hearing date:\nTime:     1:00 PM', ['date-missing']],
+    ['no AM or PM', 'Your hearing is on June 1, 2027 at 1:00.', ['hearing 2027-06-01', 'time-unreadable']],
+    [
+      'two dates and no word on which holds',
+      'Your hearing is on March 4, 2027 at 8:30 AM.\n\nYour hearing is on June 1, 2027 at 1:00 PM.',
+      ['hearing 2027-03-04 08:30', JUNE, 'date-conflict'],
+    ],
+  ])('is doubted with %s', async (_, body, expected) => expect(await answer(hearing(body))).toEqual(expected));
+
+  test('"to be set" is no date and no doubt', async () => {
+    const facts = await read(hearing('You must appear on a date to be set at a time to be set.'));
+    expect([facts.dateToBeSet, keyDates(facts), doubts(facts)]).toEqual([true, [], []]);
+  });
+
+  test('stays a key date after it has passed', async () => {
+    const facts = await understand([typedPage(hearing('Your hearing is on June 1, 2027 at 1:00 PM.'))], '2028-01-01');
+    expect(keyDates(facts)).toEqual([JUNE]);
+  });
+
+  test('a deadline can run back from it', async () => {
+    const body =
+      'Your hearing is on June 1, 2027 at 1:00 PM. You must file all evidence at least 15 days before the hearing.';
+    expect(await answer(hearing(body))).toEqual([JUNE, 'deadline 2027-05-17 counted']);
+  });
+});
+
+describe('a printed period', () => {
+  test('shows its sum and the alternative by mail', async () => {
+    const facts = await read(request('You must respond within 30 days (33 if mailed) of the date of this letter.'));
+    expect(facts.dates.find(({ sum }) => sum)).toMatchObject({
+      date: '2027-02-03',
+      sum: { amount: 30, unit: 'days', from: '2027-01-04', ifMailed: { amount: 33, date: '2027-02-06' } },
+    });
+  });
+
+  test('is not counted from a date that is not printed', async () => {
+    expect(await answer(request('You must respond within 30 days of the date of this letter.', ''))).toEqual([
+      'period-uncounted',
+    ]);
+  });
+
+  test('about moving house or waiting for mail is no deadline', async () => {
+    const body =
+      'If you move, you must tell us within 10 days. If you do not receive a card within 30 days, contact us.';
+    expect(await answer(request(body))).toEqual(['date-missing']);
+  });
+});
+
+describe('a date read from a photo', () => {
+  const photo = (body) => typedPage(hearing(body), { source: 'image' });
+  const lensReading = (date) => ({
+    readAgain: async () => [`${date} 1:00 PM`],
+    crop: async () => 'data:image/jpeg;base64,',
+  });
+  const page = photo('Your hearing is on June 1, 2027 at 1:00 PM.');
+
+  test('is shown with its crop when a second reading agrees', async () => {
+    const facts = await understand([page], TODAY, lensReading('June 1, 2027'));
+    expect(keyDates(facts)).toEqual([JUNE]);
+    expect(facts.dates.at(-1).spot.crop).toMatch(/^data:image/);
+  });
+
+  test('is withheld when a second reading differs, and the crop is shown instead', async () => {
+    const facts = await understand([page], TODAY, lensReading('June 7, 2027'));
+    expect([keyDates(facts), doubts(facts)]).toEqual([[], ['date-unreadable']]);
+    expect(facts.doubts[0].spot.crop).toMatch(/^data:image/);
+    expect(facts.confidence).toBeLessThan(0.6);
+  });
+
+  test('is withheld when one digit is faint', async () => {
+    expect(await answer(photo('Your hearing is on June 1¿8, 2027 at 1:00 PM.'))).toEqual(['date-unreadable']);
+  });
+});
+
+describe('the set of pages', () => {
+  const first = `${hearing('The date is on the next page.')}\n\nPage 1 of 2`;
+  const second = 'Your hearing is on June 1, 2027 at 1:00 PM in the courtroom.\n\nPage 2 of 2';
+
+  test('out of order is read in order', async () => {
+    const facts = await read(second, first);
+    expect([facts.kind, keyDates(facts), doubts(facts), facts.reordered]).toEqual([
+      'court-hearing-master',
+      [JUNE],
+      [],
+      true,
+    ]);
+  });
+
+  test('with a page missing names that page', async () => {
+    expect((await read(first)).doubts[0]).toEqual({ reason: 'page-missing', page: 2 });
+  });
+
+  test('from two letters says so', async () => {
+    const letters = [
+      hearing('Your hearing is on June 1, 2027 at 1:00 PM.'),
+      request('You must respond by 03/01/2027.'),
+    ];
+    expect(doubts(await read(...letters))).toContain('several-letters');
+  });
+
+  test('of a form that only its own viewer can show is unreadable', async () => {
+    const facts = await read(
+      'Please wait...\n\nIf this message is not eventually replaced, your PDF viewer may not be able to display it.',
+    );
+    expect([facts.kind, doubts(facts)]).toEqual(['unreadable', ['pdf-form']]);
+  });
+});
