@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation, useGoBack } from '../../hooks/useAppNavigation';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { size, space } from '../../utils/tokens';
@@ -73,12 +73,11 @@ export function Screen({ title, intro, children, footer, leading, trailing, scro
   );
 }
 
-function BackButton() {
-  const navigation = useAppNavigation();
+export function BackButton({ onPress }: { onPress?(): void }) {
+  const goBack = useGoBack();
   const { common } = useWords().words;
-  if (useRoute().name === 'Home') return <View />;
-  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
-  return <IconButton icon="back" label={common.back} color="text" onPress={goBack} style={styles.back} />;
+  if (useRoute().name === 'Home' && !onPress) return <View />;
+  return <IconButton icon="back" label={common.back} color="text" onPress={onPress ?? goBack} style={styles.back} />;
 }
 
 function LanguageButton() {

@@ -10,6 +10,7 @@ export { FieldError } from './FieldError';
 export { Icon, IconBadge } from './Icon';
 export type { IconName } from './icons';
 export { Card, Divider, List, Row, Section, Stack } from './Layout';
+export { LetterArt } from './LetterArt';
 export { ListRow } from './ListRow';
 export { OfficialLink } from './OfficialLink';
 export { ReadAloud } from './ReadAloud';
