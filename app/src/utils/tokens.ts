@@ -50,7 +50,7 @@ export const PAPER = '#FFFFFF';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 14, lg: 20, round: 999 } as const;
-export const size = { target: 48, button: 56, icon: 24, column: 680, focusRing: 3 } as const;
+export const size = { target: 48, button: 56, icon: 24, column: 680 } as const;
 
 export const TEXT_VARIANTS = {
   date: { size: 30, lineHeight: 40, bold: true },
