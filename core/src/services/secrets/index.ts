@@ -1,1 +1,32 @@
-export {};
+import { findCues, isCue } from './cues';
+import { digitCount, hasSecretShape } from './shapes';
+import { SECRET_MARK, type Token, tokenize } from './tokens';
+import { cuedValues, pairedValues } from './values';
+
+export { SECRET_MARK };
+
+/** Six digits with next to nothing around them are a pasted one-time code. */
+const bareCode = (tokens: Token[]) =>
+  tokens.length > 3
+    ? []
+    : tokens.flatMap((token, index) =>
+        digitCount(token) === 6 && /^\d{3}[ -]?\d{3}$/.test(token.text) ? [index] : [],
+      );
+
+/**
+ * Takes passwords, PINs, one-time and access codes, invoice IDs, and Social Security and card numbers out of typed
+ * text, and leaves `SECRET_MARK` in their place. Everything else stays as typed.
+ */
+export function removeSecrets(text: string): { text: string; found: boolean } {
+  const tokens = tokenize(text, isCue);
+  const cues = findCues(tokens);
+  const secret = new Set([...cuedValues(tokens, cues), ...pairedValues(tokens, cues), ...bareCode(tokens)]);
+  tokens.forEach((token, index) => hasSecretShape(token) && secret.add(index));
+
+  const pieces = tokens.map(({ gap, raw }, index) => {
+    if (!secret.has(index)) return gap + raw;
+    return secret.has(index - 1) ? '' : gap + SECRET_MARK;
+  });
+  const cleaned = pieces.join('') + text.slice(tokens.at(-1)?.end ?? 0);
+  return { text: cleaned, found: cleaned !== text };
+}

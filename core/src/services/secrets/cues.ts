@@ -1,0 +1,76 @@
+import words from '../../../data/secrets.json';
+import { foldTyped } from '../../utils/fold';
+import { occursWithSlips } from '../../utils/near-match';
+import { type Token, tokenize } from './tokens';
+
+const CUE_KINDS = ['password', 'code', 'cardCheck', 'socialSecurity', 'card', 'harmless'] as const;
+export type CueKind = (typeof CUE_KINDS)[number];
+
+/** Words that name a secret, or (`harmless`) name some other number. `from` and `to` index the tokens, inclusive. */
+export interface Cue {
+  kind: CueKind;
+  from: number;
+  to: number;
+}
+
+const LONGEST_CUE = 5;
+const SHORTEST_MISSPELT = 7;
+
+const inAllLanguages = (lists: Record<string, string[]>) => Object.values(lists).flat();
+const tokensOf = (phrase: string) => tokenize(phrase, () => false).map((token) => token.text);
+const wordSet = (lists: Record<string, string[]>) => new Set(inAllLanguages(lists).flatMap(tokensOf));
+
+export const IS = wordSet(words.is);
+export const FILLER = wordSet(words.filler);
+/** Words that follow "my password is" without being one. */
+export const ORDINARY = wordSet(words.ordinary);
+export const DIGIT_NAMES = wordSet(words.digits);
+
+const CUES = new Map(
+  CUE_KINDS.flatMap((kind) => inAllLanguages(words[kind]).map((cue) => [tokensOf(cue).join(' '), kind] as const)),
+);
+const LONG_PASSWORD_WORDS = inAllLanguages(words.password)
+  .map(foldTyped)
+  .filter((cue) => cue.length >= SHORTEST_MISSPELT);
+
+// Arabic writes "the", "and" and "with" as part of the next word.
+const withoutArticle = (phrase: string) => phrase.replace(/^[وب]?ال|^و/, '');
+const sortedLetters = (word: string) => [...word].sort().join('');
+
+const isMisspeltPassword = (phrase: string) =>
+  !/\d/.test(phrase) &&
+  LONG_PASSWORD_WORDS.some(
+    (cue) =>
+      Math.abs(cue.length - phrase.length) <= 1 &&
+      cue[0] === phrase[0] &&
+      (occursWithSlips(cue, phrase, 1) || sortedLetters(cue) === sortedLetters(phrase)),
+  );
+
+const exactKind = (phrase: string) => CUES.get(phrase) ?? CUES.get(withoutArticle(phrase));
+
+export const isCue = (word: string) => (exactKind(word) ?? 'harmless') !== 'harmless';
+
+function cueAt(tokens: Token[], from: number): Cue | undefined {
+  const phrases: string[] = [];
+  for (const { text } of tokens.slice(from, from + LONGEST_CUE)) {
+    phrases.push(phrases.length ? `${phrases.at(-1)} ${text}` : text);
+  }
+  for (let extra = phrases.length - 1; extra >= 0; extra--) {
+    const kind = exactKind(phrases[extra] ?? '');
+    if (kind) return { kind, from, to: from + extra };
+  }
+  const extra = phrases.findIndex(isMisspeltPassword);
+  return extra < 0 ? undefined : { kind: 'password', from, to: from + extra };
+}
+
+/** The longest cue wins, so "zip code" hides "code". */
+export function findCues(tokens: Token[]): Cue[] {
+  const cues: Cue[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const cue = cueAt(tokens, index);
+    if (!cue) continue;
+    cues.push(cue);
+    index = cue.to;
+  }
+  return cues;
+}

@@ -1,0 +1,141 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { removeSecrets, SECRET_MARK } from '../../src/services/secrets';
+
+// The secret stands between « and ».
+const SECRETS = `
+my password is «sunshine»
+my pasword is «blue horse battery», can you log in
+«sunshine» is my password
+passwrod «Tr0ub4dor&3»
+password for my uscis account is «maria1985»
+password: «03/04/1985»
+ana@example.com / «mariposa»
+ana@example.com «gato1234»
+user ana.lopez / «mariposa»
+«Hunter-Two-22!»
+«482913»
+they texted me «482 913» what now
+pin «1985»
+otp«482913»
+the code is «four eight two nine one three»
+access code «QX7K 22PM 9ZRT» where does it go
+what is «AB12-CD34-EF56» for
+invoice id «IVSCA00000123456»
+«123-45-6789»
+my social is «123456789»
+use «4111 1111 1111 1111» to pay
+cvv «123»
+mi contrasena es «mariposa»
+la clave de mi cuenta «Luna_2020»
+modpas mwen se «bonjou»
+kòd yo voye ban mwen an se «771204»
+كلمة السر هي «habibi»
+الكود «٤٨٢٩١٣»
+kalimat el sir «Ahmad99»
+我的密码是«woaini»请帮我查
+验证码«４８２９１３»
+验证码是«四八二九一三»
+minha senha é «saudade»
+mon mot de passe c'est «soleil»
+мой пароль «солнышко»
+moy parol «qwerty12»
+код із смс «5521»
+mat khau cua toi la «hanoi»
+mã xác minh «908112»
+मेरा पासवर्ड «sunshine» है
+mera password «dilli» hai
+«४८२९१३» मेरा ओटीपी है
+ਮੇਰਾ ਕੋਡ «੪੮੨੯੧੩» ਹੈ
+আমার পাসওয়ার্ড হলো «dhaka»
+ওটিপি «৪৮২৯১৩»
+رمز عبور من «kabul» است
+کد تایید «۴۸۲۹۱۳»`
+  .trim()
+  .split('\n');
+
+const HARMLESS = `
+I forgot my password
+I forgot my USCIS password. Can you reset it?
+my password is not working
+What is my password?
+Is the password required?
+I forgot my password, call me at (305) 555-0142
+I lost my password on 03/04/2027 and my receipt is IOE0912345678
+Where is the access code on form I-797C?
+My A-number is A123-456-789
+my number is 123 456 789
+zip code 10001
+Do I need a social security card for the I-765?
+I paid $1,440 with my card in 2026
+Did I pass the N-400 test on June 1, 2027?
+My humanitarian parole ends 2027-04-24
+The hearing is at 8:30am in room 1234, 26 Federal Plaza
+H-1B or EB-2
+write to ana1985@example.com please
+https://egov.uscis.gov/casestatus
+olvidé mi contraseña, ¿qué hago?
+mi contraseña es incorrecta
+mwen bliye modpas mwen
+نسيت كلمة السر
+emta maw3ed el Ma7kama
+我忘记密码了，电话是3055550142
+j'ai oublié mon mot de passe
+я забыл пароль
+tôi quên mật khẩu rồi
+mera password kya hai
+رمز عبورم را فراموش کردم`
+  .trim()
+  .split('\n');
+
+const SEEDED = { seed: 7, numRuns: 200 };
+const ZEROS = [0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xff10];
+const digits = (length) => fc.stringMatching(new RegExp(`^[0-9]{${length}}$`));
+const inScript = (number, zero) => number.replace(/\d/g, (digit) => String.fromCodePoint(zero + Number(digit)));
+
+describe('removeSecrets', () => {
+  test.each(SECRETS)('removes only the secret from %s', (line) => {
+    expect(removeSecrets(line.replace(/[«»]/g, ''))).toEqual({ text: line.replace(/«.*»/, SECRET_MARK), found: true });
+  });
+
+  test.each(SECRETS)('finds nothing more in what is left of %s', (line) => {
+    expect(removeSecrets(line.replace(/«.*»/, SECRET_MARK)).found).toBe(false);
+  });
+
+  test.each(HARMLESS)('leaves %s as typed', (line) => {
+    expect(removeSecrets(line)).toEqual({ text: line, found: false });
+  });
+
+  test('a code is removed in any digits, on either side of a cue in any language', () => {
+    const cues = fc.constantFrom('code', 'código', 'kòd', 'رمز', '验证码', 'код', 'mã', 'कोड', 'ਕੋਡ', 'কোড', 'کد');
+    fc.assert(
+      fc.property(cues, digits('4,8'), fc.constantFrom(...ZEROS), fc.boolean(), (cue, number, zero, cueFirst) => {
+        const around = (value) => (cueFirst ? `${cue} ${value}` : `${value} ${cue}`);
+        expect(removeSecrets(around(inScript(number, zero))).text).toBe(around(SECRET_MARK));
+      }),
+      SEEDED,
+    );
+  });
+
+  test('receipt numbers, A-numbers and phone numbers stay, even beside talk of a password', () => {
+    const reference = fc.oneof(
+      digits(10).map((number) => `IOE${number}`),
+      digits(9).map((number) => `A${number}`),
+      digits(4).map((number) => `305-555-${number}`),
+    );
+    fc.assert(
+      fc.property(reference, (value) => !removeSecrets(`I forgot my password but I have ${value}`).found),
+      SEEDED,
+    );
+  });
+
+  test('any text comes back whole unless something was marked', () => {
+    fc.assert(
+      fc.property(fc.string({ unit: 'binary', maxLength: 80 }), (typed) => {
+        const { text, found } = removeSecrets(typed);
+        return found ? text.includes(SECRET_MARK) : text === typed;
+      }),
+      SEEDED,
+    );
+  });
+});
