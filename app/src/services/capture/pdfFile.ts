@@ -3,10 +3,17 @@ import { File, Paths } from 'expo-file-system';
 
 export const VIEWER_FOLDER = 'Viewer';
 
-/** A phone's PDF viewer reads only from disk. Delete the file as soon as the viewer closes. */
-export function writeViewerFile(bytes: Uint8Array): File {
+/** A phone's PDF viewer reads only from disk. Remove the file as soon as the viewer closes. */
+export function viewerFile(bytes: Uint8Array) {
   const file = new File(Paths.cache, VIEWER_FOLDER, `${randomUUID()}.pdf`);
-  file.create({ intermediates: true });
-  file.write(bytes);
-  return file;
+  return {
+    async write() {
+      file.create({ intermediates: true, overwrite: true });
+      file.write(bytes);
+      return file.uri;
+    },
+    remove() {
+      if (file.exists) file.delete();
+    },
+  };
 }
