@@ -9,7 +9,7 @@ const CASE_REFERENCE = new RegExp(
     '[a-z]{3}[-*]?\\d{2}-?\\d{3}-?\\d{5}', // Receipt and visa case numbers.
     'a[#-]{0,2}\\d{2,3}-?\\d{3}-?\\d{3}', // A-numbers.
     '(?:form)?(?:i|n|g|ar|ds|eoir|dhs|eta|w)-?\\d{1,4}[a-z]{0,3}', // Forms.
-    '[a-z]{1,2}-?\\d[a-z]?(?:-?visa)?|covid-?19|221g', // Visa classes and the like.
+    '(?:[a-z]|eb|cr|ir)-?\\d[a-z]?(?:-?visa)?|covid-?19|221g', // Visa classes and the like.
     '\\$[\\d.]+',
     '(?:https?://|www\\.).*|[a-z.-]+\\.(?:gov|com|org|net)',
   ].join('|')})[!.]?$`,
