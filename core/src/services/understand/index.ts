@@ -5,6 +5,7 @@ import type { Lens, PageReading } from '../../utils/reading';
 import { withoutAccessCodes } from './access-codes';
 import { withCrops } from './crops';
 import { datesOf } from './dates';
+import { isEvent } from './dates/missing';
 import { verifierFor } from './dates/verify';
 import { detailsOf } from './details';
 import { aNumbersOf, receiptNumbersOf } from './details/numbers';
@@ -56,9 +57,7 @@ async function factsOf(pages: Page[], today: Day, lens?: Lens): Promise<Facts> {
     datesOf(letter, { kind, outcome }, today, verify),
     receiptNumbersOf(letter, verify),
   ]);
-  const hasEvent = dates.dates.some(
-    ({ role }) => role === 'hearing' || role === 'biometrics' || role === 'appointment',
-  );
+  const hasEvent = dates.dates.some(isEvent);
   if (areSeveralLetters(pages)) doubts.push({ reason: 'several-letters' });
   return {
     ...known,

@@ -3,6 +3,7 @@ import type { Spot } from '../../../utils/reading';
 import { widen } from '../layout/boxes';
 import type { Letter, Passage } from '../layout/letter';
 import { valuePlaces } from '../layout/neighbours';
+import { spotOf, type Strand } from '../layout/strand';
 import { findDates } from './parse-date';
 import { findPeriods } from './parse-period';
 import { LEADS, TO_BE_SET } from './wording';
@@ -44,8 +45,9 @@ export function likelyDateSpot(letter: Letter, lead: 'event' | 'deadline' | 'exp
 }
 
 /** A label with room for its value to the right and below. */
-export function spotAround({ page, box, sources }: Pick<Passage, 'page' | 'box' | 'sources'>): Spot {
-  const line = sources.find(Boolean)?.cell.box.height ?? box.height;
+export function spotAround(strand: Strand): Spot {
+  const { page, box } = spotOf(strand);
+  const line = strand.sources.find(Boolean)?.cell.box.height ?? box.height;
   const wide = widen(box, line, line / 2);
   return { page, box: { ...wide, width: Math.max(wide.width, 22 * line), height: wide.height + 2 * line } };
 }

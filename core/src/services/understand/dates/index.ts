@@ -1,29 +1,23 @@
 import type { Day } from '../../../utils/calendar';
-import type { DateRole, Doubt, Facts } from '../../../utils/facts';
+import type { Facts } from '../../../utils/facts';
 import type { KindId } from '../../../utils/kinds';
-import { unique, uniqueBy } from '../../../utils/lists';
+import { uniqueBy } from '../../../utils/lists';
 import { KIND_CUES, type KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
-import { spotOf } from '../layout/strand';
+
 import { asQuoted, countedDates } from './counted';
-import { emptyDateSpots, likelyDateSpot, spotAround } from './gaps';
+
 import { letterDateOf } from './letter-date';
 import { mentionsOf } from './mentions';
+import { doubtsAbout, isEvent } from './missing';
 import { periodsOf } from './periods';
 import { type FoundDate, printedDates } from './printed';
-import { looseTimes } from './times';
+
 import type { Verify } from './verify';
 import { TO_BE_SET } from './wording';
 
 type DateFacts = Pick<Facts, 'dates' | 'periods' | 'dateToBeSet' | 'doubts'>;
 
-const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
-const isEvent = ({ role }: FoundDate) => EVENT_ROLES.includes(role);
-const MEETS_NEED = {
-  event: isEvent,
-  deadline: ({ role }: FoundDate) => role === 'deadline',
-  expiry: ({ role }: FoundDate) => role === 'expiry',
-};
 /** A letter of no known kind gets its printed dates, and no sums. */
 const NO_CUES: KindCues = {
   senders: [],
@@ -73,7 +67,7 @@ export async function datesOf(
     !all.some(isEvent) &&
     letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint);
   const doubts = [...printed.doubts, ...counted.doubts];
-  if (!doubts.length) doubts.push(...doubtsAbout(all, letter, dateToBeSet ? NO_CUES : cues, dateToBeSet));
+  if (!doubts.length) doubts.push(...doubtsAbout(all, letter, dateToBeSet || hasWon ? NO_CUES : cues));
   return {
     dates: all.map((date, i) => ({ id: `date-${i + 1}`, ...date })),
     periods: [...counted.periods, ...quoted.map(asQuoted)],
@@ -99,26 +93,4 @@ function withoutRepeats(dates: FoundDate[]): FoundDate[] {
       date.time || !dates.some((other) => other.time && other.date === date.date && isEvent(other) === isEvent(date)),
   );
   return uniqueBy(timed, (date) => `${isEvent(date) ? 'event' : date.role} ${date.date}`);
-}
-
-/** What is missing or at odds, once every date has its role. */
-function doubtsAbout(dates: FoundDate[], letter: Letter, { needs }: KindCues, dateToBeSet: boolean): Doubt[] {
-  const events = dates.filter(isEvent);
-  const [emptySpot] = dateToBeSet ? [] : emptyDateSpots(letter);
-  const [looseTime] = looseTimes(letter);
-  const isOpenEnded =
-    needs === 'expiry' && letter.passages.some(({ text }) => /\bD\/S\b|duration of status/i.test(text));
-  if (needs && !dates.some(MEETS_NEED[needs]) && !isOpenEnded) {
-    const byTime =
-      needs === 'event' && looseTime
-        ? spotAround({ ...spotOf(looseTime.strand), sources: looseTime.strand.sources })
-        : undefined;
-    return [{ reason: 'date-missing', spot: emptySpot ?? byTime ?? likelyDateSpot(letter, needs) }];
-  }
-  if (emptySpot) return [{ reason: 'date-missing', spot: emptySpot }];
-  // Two days for one hearing: one of them was moved, and the letter's words did not say which.
-  if (unique(events.map(({ role }) => role)).length < events.length)
-    return [{ reason: 'date-conflict', spot: events[1]?.spot }];
-  const untimed = events.find(({ time }) => !time);
-  return untimed && (needs === 'event' || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
 }

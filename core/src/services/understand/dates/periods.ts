@@ -35,7 +35,7 @@ const BY_MAIL = cue('(if|when|where) ~ (mail|mailed)', 'by mail', 'for mailing')
 const ENDS_STATUS = cue('parole ~ (terminates?|terminated|ends?|expires?)');
 
 /** Periods that are no deadline for the holder: standing rules, the agency's own pace, and the past. */
-const NO_DEADLINE = cue(
+export const NO_DEADLINE = cue(
   '(you|respondent|he|she) (move|moves|change|changes)',
   '(change|changes|changing) (of|in|to|your) ~ address',
   'address change|new address|moving|ar-11|eoir-33',

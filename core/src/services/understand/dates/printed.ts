@@ -99,7 +99,7 @@ async function check({ mention, time }: Placed, role: DateRole, setting: Setting
   const spot = spotOf(beside);
   const doubted = (reason: Doubt['reason']): Findings => ({
     dates: [],
-    doubts: [{ reason, spot: spotAround({ ...spot, sources: strand.sources }) }],
+    doubts: [{ reason, spot: spotAround(beside) }],
   });
   const furthest = FURTHEST_DAYS[role];
   if (!date) return furthest ? doubted('date-unreadable') : { dates: [], doubts: [] };

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../../../utils/calendar';
+import type { Day } from '../../../utils/calendar';
 import { lastCue } from '../../../utils/cue';
 import type { DateRole } from '../../../utils/facts';
 import type { KindCues } from '../kind/cues';
@@ -17,12 +17,11 @@ export interface Setting {
   today: Day;
 }
 
-/** With no date on the letter, a date this long ago is taken for history unless a label says otherwise. */
-const RECENT_DAYS = 120;
-
 export function roleOf(mention: Mention, previous: Role | undefined, hasTime: boolean, setting: Setting): Role {
   const { date, before, passage } = mention;
   const lead = leadOf(mention);
+  // A browser's print stamp has a time of day too.
+  const isExpected = hasTime && setting.cues.event !== undefined;
   if (isFormStamp(mention, setting.letter)) return 'history';
   if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) return 'expiry';
   if (
@@ -36,7 +35,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   if ((hasTime || lead === 'event') && isCalledOff(mention, setting.letter)) return 'cancelled';
   if (lead === 'history' && !hasTime) return 'history';
   if (
-    isPast(date, setting, lead === 'deadline' || lead === 'event' || hasTime) ||
+    isPast(date, setting, lead === 'deadline' || lead === 'event' || isExpected) ||
     (wording.LEADS.history.test(before) && SERVED.test(before))
   )
     return 'history';
@@ -46,7 +45,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
       : isCalledOff(mention, setting.letter)
         ? 'cancelled'
         : 'deadline';
-  if (hasTime || lead === 'event') return 'event';
+  if (isExpected || lead === 'event') return 'event';
   if (isCalledOff(mention, setting.letter)) return 'cancelled';
   return /^\W*(?:is|as) (?:the|your) (?:last day|deadline|due date)/i.test(mention.after) ? 'deadline' : 'unknown';
 }
@@ -64,7 +63,7 @@ export function leadOf({ labels, passage }: Mention) {
 
 function isPast(date: Day | undefined, { letterDate, today }: Setting, isCalledFor = false): boolean {
   if (!date) return false;
-  return letterDate ? date <= letterDate : !isCalledFor && date < addDays(today, -RECENT_DAYS);
+  return letterDate ? date <= letterDate : !isCalledFor && date <= today;
 }
 
 function isFormStamp({ before, passage, labels }: Mention, letter: Letter): boolean {

@@ -33,7 +33,7 @@ const kindCuesSchema = z.strictObject({
   /** What a date with a time of day is on this kind. */
   event: z.enum(['hearing', 'biometrics', 'appointment']).optional(),
   /** The date without which the answer is uncertain. */
-  needs: z.enum(['event', 'deadline', 'expiry']).optional(),
+  needs: z.enum(['event', 'deadline', 'departure', 'expiry']).optional(),
   /** A printed period to act within is a deadline on this kind. */
   periods: z.boolean().default(false),
 });

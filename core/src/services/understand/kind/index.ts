@@ -1,12 +1,13 @@
-import { cue, fold } from '../../../utils/cue';
+import { cue } from '../../../utils/cue';
 import type { Doubt, Facts } from '../../../utils/facts';
 import { KIND_IDS, type KindId } from '../../../utils/kinds';
-import { unique } from '../../../utils/lists';
+
 import type { Letter } from '../layout/letter';
 import type { Clues } from './clues';
 import { KIND_CUES } from './cues';
+import { isCheckBoxOrder, isOnlyOutcome, isOutcome, ORDER } from './orders';
 import { scamSignsOf } from './scam';
-import { type Score, scoreKinds } from './score';
+import { beats, type Score, scoreKinds } from './score';
 
 export interface Recognition {
   kind: KindId;
@@ -27,8 +28,6 @@ const UNSURE = 0.5;
 const IMMIGRATION_WORDS = cue(
   'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number',
 );
-const ORDER_OUTCOME = cue('removed|granted|denied|terminated|dismissed|depart|voluntarily|absentia');
-const ORDER = 'court-order-unclear';
 
 export function recognise(letter: Letter, clues: Clues): Recognition {
   const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length >= 2;
@@ -48,7 +47,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const kind = KIND_IDS.find((id) => id === best.id);
   if (!kind || kind === 'not-a-notice') return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
-    return unsure(ORDER, letter.hasCheckBoxes ? 'marks-unreadable' : 'kind-unsure');
+    return unsure(ORDER, isCheckBoxOrder(letter) ? 'marks-unreadable' : 'kind-unsure');
   }
 
   const rival = scores.find((score) => score !== best && !givesWay(score, best));
@@ -59,8 +58,6 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }
 
-const isOutcome = ({ id }: Score) => KIND_CUES[id]?.extends === ORDER;
-const beats = (a: Score, b: Score) => KIND_CUES[a.id]?.beats.includes(b.id) ?? false;
 const givesWay = (score: Score, best: Score) => KIND_CUES[best.id]?.extends === score.id || beats(best, score);
 
 function winnerOf(scores: Score[]): Score | undefined {
@@ -71,11 +68,4 @@ function winnerOf(scores: Score[]): Score | undefined {
     if (best && isNear && beats(score, best) && (score.titled >= best.titled || isOutcome(score))) best = score;
   }
   return best;
-}
-
-/** One form serves every outcome of a hearing, so the outcome counts only if no other is stated or may be ticked. */
-function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boolean {
-  const stated = scores.filter((score) => isOutcome(score) && score.isStated && score !== best && !beats(best, score));
-  const mayBeTicked = unique(letter.unclearChoices).some((choice) => ORDER_OUTCOME.findAll(fold(choice)).length);
-  return !stated.length && !mayBeTicked;
 }

@@ -61,3 +61,5 @@ function statementPoints(letter: Letter, { says }: KindCues): number {
     .slice(0, 3);
   return shares.reduce((sum, share, i) => sum + share * (i ? POINTS.furtherStatement : POINTS.statement), 0);
 }
+
+export const beats = (a: Score, b: Score) => KIND_CUES[a.id]?.beats.includes(b.id) ?? false;

@@ -34,7 +34,8 @@ export interface Letter {
   passages: Passage[];
   /** The words beside check boxes that could not be read. */
   unclearChoices: string[];
-  hasCheckBoxes: boolean;
+  /** The words beside empty check boxes. */
+  rejectedChoices: string[];
   /** Every match of the cue, with its position inside its passage. */
   find(cue: Cue): Hit[];
 }
@@ -54,7 +55,7 @@ const SMALL_PRINT = 0.88;
 export function layOut(pages: Page[]): Letter {
   const passages: Passage[] = [];
   const unclearChoices: string[] = [];
-  let hasCheckBoxes = false;
+  const rejectedChoices: string[] = [];
   let paragraph = 0;
   for (const page of pages) {
     const cells = page.lines
@@ -67,7 +68,7 @@ export function layOut(pages: Page[]): Letter {
     for (const whole of paragraphsOf(cells)) {
       const chosen = chosenText(whole);
       if (chosen.unclear) unclearChoices.push(chosen.unclear);
-      hasCheckBoxes ||= chosen.text.length < whole.text.trim().length;
+      if (chosen.rejected) rejectedChoices.push(chosen.rejected);
       const size = (quantile(cellsOf(whole).map(letterSize), 0.5) ?? usualSize) / usualSize;
       const sentences = sentencesOf(chosen);
       paragraph++;
@@ -90,7 +91,7 @@ export function layOut(pages: Page[]): Letter {
       });
     }
   }
-  return { passages, unclearChoices, hasCheckBoxes, find: finderFor(passages) };
+  return { passages, unclearChoices, rejectedChoices, find: finderFor(passages) };
 }
 
 /** The width of an average letter. Unlike a box's height, it does not depend on which letters rise or hang. */

@@ -4,6 +4,8 @@ import { joinStrands, sliceStrand, type Strand } from './strand';
 export interface Chosen extends Strand {
   /** The words beside boxes that could not be read. They are left out of `text`. */
   unclear: string;
+  /** The words beside empty boxes. They are left out too. */
+  rejected: string;
   ticked: boolean;
 }
 
@@ -22,6 +24,7 @@ export function chosenText(paragraph: Strand): Chosen {
   const marks = [...paragraph.text.matchAll(ANY_MARK)];
   const kept = [sliceStrand(paragraph, 0, marks[0]?.index)];
   const unclear: string[] = [];
+  const rejected: string[] = [];
   const leadsParagraph = !/\p{L}{2}/u.test(kept[0]?.text ?? '');
   marks.forEach((mark, i) => {
     const start = mark.index + 1;
@@ -29,12 +32,13 @@ export function chosenText(paragraph: Strand): Chosen {
     const end = next ?? (i === 0 && leadsParagraph ? undefined : endOfLastOption(paragraph.text, start));
     const option = sliceStrand(paragraph, start, end);
     if (mark[0] === MARK.ticked) kept.push(option);
-    if (mark[0] === MARK.unclear) unclear.push(option.text);
+    else (mark[0] === MARK.unclear ? unclear : rejected).push(option.text);
     if (next === undefined && end !== undefined) kept.push(sliceStrand(paragraph, end));
   });
   return {
     ...joinStrands(kept.filter(({ text }) => text)),
     unclear: unclear.join(' '),
+    rejected: rejected.join(' '),
     ticked: marks.some((mark) => mark[0] === MARK.ticked),
   };
 }

@@ -1,0 +1,60 @@
+import { cue } from '../../../utils/cue';
+import { type DateRole, type Doubt } from '../../../utils/facts';
+import { unique } from '../../../utils/lists';
+import type { KindCues } from '../kind/cues';
+import type { Letter } from '../layout/letter';
+import { emptyDateSpots, likelyDateSpot, spotAround } from './gaps';
+import { NO_DEADLINE } from './periods';
+import type { FoundDate } from './printed';
+import { looseTimes } from './times';
+
+const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
+export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
+const isDeadline = ({ role }: FoundDate) => role === 'deadline';
+
+const NEEDS = {
+  event: { isMet: isEvent, lead: 'event' },
+  deadline: { isMet: isDeadline, lead: 'deadline' },
+  departure: {
+    isMet: (date: FoundDate) => isDeadline(date) && date.purpose !== 'pay' && date.purpose !== 'appeal',
+    lead: 'deadline',
+  },
+  expiry: { isMet: ({ role }: FoundDate) => role === 'expiry', lead: 'expiry' },
+} as const;
+
+const SETS_A_LIMIT = cue(
+  '(appeal|motion|i-290b|n-336|eoir-2(6|9)|respond|response|brief|petition for review) ~ (within|no later than|on or before|(is|are) due|(received|filed|reach us) by)',
+  '^appeal (is )?due',
+);
+const APPEAL_GIVEN_UP = cue('appeal ~ (waived|given up)', '(waived|waives|gave up) ~ appeal');
+const APPEAL_KEPT = cue('reserved|reserves|kept');
+const OPEN_ENDED = /\bD\/S\b|duration of status/i;
+
+/** What is missing or at odds, once every date has its role. */
+export function doubtsAbout(dates: FoundDate[], letter: Letter, cues: KindCues): Doubt[] {
+  const events = dates.filter(isEvent);
+  const [looseTime] = looseTimes(letter);
+  const needs = needOf(letter, cues);
+  const [emptySpot] = needs ? emptyDateSpots(letter) : [];
+  if (needs && !dates.some(NEEDS[needs].isMet)) {
+    const besideTime = needs === 'event' && looseTime ? spotAround(looseTime.strand) : undefined;
+    return [{ reason: 'date-missing', spot: emptySpot ?? besideTime ?? likelyDateSpot(letter, NEEDS[needs].lead) }];
+  }
+  if (emptySpot) return [{ reason: 'date-missing', spot: emptySpot }];
+  // Two days for one hearing: one of them was moved, and the letter's words did not say which.
+  if (unique(events.map(({ role }) => role)).length < events.length)
+    return [{ reason: 'date-conflict', spot: events[1]?.spot }];
+  const untimed = events.find(({ time }) => !time);
+  return untimed && (needs === 'event' || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
+}
+
+/** A decision need not have a deadline, but one that speaks of a time limit does. */
+function needOf(letter: Letter, { needs, periods }: KindCues): KindCues['needs'] {
+  if (needs === 'expiry' && letter.passages.some(({ text }) => OPEN_ENDED.test(text))) return undefined;
+  if (needs || !periods) return needs;
+  if (letter.find(APPEAL_GIVEN_UP).length && !letter.find(APPEAL_KEPT).length) return undefined;
+  const setsALimit = letter
+    .find(SETS_A_LIMIT)
+    .some(({ passage }) => !passage.isSmallPrint && !NO_DEADLINE.test(passage.text));
+  return setsALimit ? 'deadline' : undefined;
+}

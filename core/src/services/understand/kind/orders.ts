@@ -1,0 +1,27 @@
+import { cue } from '../../../utils/cue';
+import type { Letter } from '../layout/letter';
+import { statementsOf } from '../statements';
+import { KIND_CUES } from './cues';
+import { beats, type Score } from './score';
+
+// One printed form serves every outcome of a hearing. Only its ticks tell a grant from a removal.
+
+export const ORDER = 'court-order-unclear';
+const OUTCOME = cue('removed|granted|denied|terminated|dismissed|depart|voluntarily|absentia');
+/** What the choices look like when their boxes were not seen at all. */
+const BARE_CHOICES = cue('granted (# |x |y )?denied');
+
+export const isOutcome = ({ id }: Score) => KIND_CUES[id]?.extends === ORDER;
+
+const offersOutcome = (choices: string[]) => choices.some((choice) => OUTCOME.test(choice));
+const hasUnreadChoices = (letter: Letter) =>
+  offersOutcome(letter.unclearChoices) || letter.find(BARE_CHOICES).length > 0;
+export const isCheckBoxOrder = (letter: Letter) => offersOutcome(letter.rejectedChoices) || hasUnreadChoices(letter);
+
+/** An outcome counts only if no other is stated or may be ticked, and on a form only if its own box is ticked. */
+export function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boolean {
+  if (hasUnreadChoices(letter)) return false;
+  if (scores.some((score) => score !== best && isOutcome(score) && score.isStated && !beats(best, score))) return false;
+  const statements = (KIND_CUES[best.id]?.says ?? []).flatMap((statement) => statementsOf(letter, statement));
+  return !isCheckBoxOrder(letter) || best.titled > 0 || statements.some(({ passage }) => passage.isTicked);
+}
