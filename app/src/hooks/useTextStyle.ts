@@ -2,6 +2,7 @@ import type { Language } from '@notice/core';
 import { Platform, type TextStyle } from 'react-native';
 import {
   LANGUAGE_NAMES_FAMILY,
+  ROOT_FONT_SIZE,
   SCRIPTS,
   scriptOf,
   TALL_LINE_HEIGHT,
@@ -10,22 +11,28 @@ import {
 } from '../utils/tokens';
 import { useWords } from './useWords';
 
-const ROOT_FONT_SIZE = 16;
-const web = Platform.OS === 'web';
-
-/** A length that grows with the reader's text size. Browsers apply that setting only to `rem`. */
-const scalable = (points: number) => (web ? (`${points / ROOT_FONT_SIZE}rem` as unknown as number) : points);
+/**
+ * Browsers apply the reader's text size only to `rem`. As on phones, large type grows by as much as body text does,
+ * not in proportion, so that a title's words still fit on a line.
+ */
+function webSize(points: number) {
+  const growing = Math.min(points, TEXT_VARIANTS.body.size);
+  return `calc(${growing / ROOT_FONT_SIZE}rem + ${points - growing}px)`;
+}
 
 export function useTextStyle(variant: TextVariant, bold?: boolean, language?: Language): TextStyle {
   const chosen = useWords().language;
   const { family, tall } = SCRIPTS[scriptOf(language ?? chosen)];
   const preset = TEXT_VARIANTS[variant];
-  return {
-    fontFamily: web
-      ? `"${family}", "${SCRIPTS[scriptOf(chosen)].family}", "${LANGUAGE_NAMES_FAMILY}", system-ui, sans-serif`
-      : family,
-    fontWeight: (bold ?? preset.bold) ? '700' : '400',
-    fontSize: scalable(preset.size),
-    lineHeight: scalable(tall ? preset.size * TALL_LINE_HEIGHT : preset.lineHeight),
+  const fontWeight = (bold ?? preset.bold) ? '700' : '400';
+  const lineHeight = tall ? preset.size * TALL_LINE_HEIGHT : preset.lineHeight;
+  if (Platform.OS !== 'web') return { fontFamily: family, fontWeight, fontSize: preset.size, lineHeight };
+
+  const css = {
+    fontFamily: `"${family}", "${SCRIPTS[scriptOf(chosen)].family}", "${LANGUAGE_NAMES_FAMILY}", system-ui, sans-serif`,
+    fontWeight,
+    fontSize: webSize(preset.size),
+    lineHeight: `${lineHeight / preset.size}em`,
   };
+  return css as unknown as TextStyle;
 }

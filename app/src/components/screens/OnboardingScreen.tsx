@@ -29,17 +29,18 @@ function LanguageStep({ onContinue }: { onContinue(): void }) {
           variant="quiet"
           icon="rights"
           label={common.rights}
+          style={{ alignSelf: 'center', flexShrink: 1 }}
           onPress={() => navigation.navigate('Rights')}
         />
       }
       footer={<Button label={common.continue} onPress={onContinue} />}
     >
       <Stack gap="sm" style={{ alignItems: 'center' }}>
-        <LetterArt height={104} />
+        <LetterArt height={84} />
         <Text variant="title" center>
           {onboarding.welcome}
         </Text>
-        <Text color="muted" center>
+        <Text variant="small" color="muted" center>
           {onboarding.pitch}
         </Text>
       </Stack>

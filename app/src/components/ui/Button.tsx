@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, size, space, type ColorName } from '../../utils/tokens';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function Button({ label, variant = 'primary', icon, compact, busy, disabl
   const { colors } = useTheme();
   const { ink, fill, edge }: Look = disabled ? DISABLED : VARIANTS[variant];
   const paint = { backgroundColor: fill && colors[fill], borderColor: edge ? colors[edge] : 'transparent' };
+  const shownIcon = useCramped() && variant !== 'quiet' ? undefined : icon;
   const flush = compact && variant === 'quiet';
   return (
     <Touchable
@@ -44,7 +46,7 @@ export function Button({ label, variant = 'primary', icon, compact, busy, disabl
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} size={22} />
+        shownIcon && <Icon name={shownIcon} color={ink} size={22} />
       )}
       <Text variant={compact ? 'small' : 'body'} color={ink} bold center={!flush}>
         {label}

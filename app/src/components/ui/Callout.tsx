@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../utils/tokens';
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ interface Props {
 /** A message that stays in the page. An error is announced when it appears. */
 export function Callout({ tone = 'info', icon, title, message, children, testID }: Props) {
   const { colors } = useTheme();
+  const cramped = useCramped();
   const { ink, fill, icon: toneIcon } = TONES[tone];
   return (
     <Stack
@@ -34,7 +36,7 @@ export function Callout({ tone = 'info', icon, title, message, children, testID 
       aria-live={tone === 'error' ? 'assertive' : undefined}
       style={{ backgroundColor: colors[fill], padding: space.lg, borderRadius: radius.lg }}
     >
-      <Row gap="md" style={{ alignItems: 'flex-start' }}>
+      <Row gap="md" style={{ alignItems: 'flex-start', flexDirection: cramped ? 'column' : 'row' }}>
         <View style={{ paddingTop: 2 }}>
           <Icon name={icon ?? toneIcon} color={ink} />
         </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { size, space } from '../../utils/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
@@ -20,9 +21,10 @@ interface Props extends Omit<TouchableProps, 'onPress' | 'children'> {
 }
 
 export function ListRow({ title, subtitle, icon, leading, trailing, children, onPress, ...rest }: Props) {
+  const cramped = useCramped();
   const content = (
     <>
-      {leading ?? (icon && <Icon name={icon} color="action" />)}
+      {!cramped && (leading ?? (icon && <Icon name={icon} color="action" />))}
       <View style={styles.words}>
         <Text bold={!!subtitle || !!children}>{title}</Text>
         {!!subtitle && (

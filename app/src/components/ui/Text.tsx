@@ -17,6 +17,7 @@ interface Props extends TextProps {
 }
 
 const LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
+const RAMPS = { date: 'title1', title: 'title1', heading: 'title3', body: 'body', small: 'callout' } as const;
 
 export function Text({ variant = 'body', color = 'text', bold, center, level, language, style, ...rest }: Props) {
   const { colors } = useTheme();
@@ -33,6 +34,7 @@ export function Text({ variant = 'body', color = 'text', bold, center, level, la
     <NativeText
       {...Platform.select<object>({ web: { lang, dir }, default: { accessibilityLanguage: lang } })}
       {...(headingLevel ? { role: 'heading', 'aria-level': headingLevel } : {})}
+      dynamicTypeRamp={RAMPS[variant]}
       style={[font, look, { flexShrink: 1, maxWidth: '100%' }, style]}
       {...rest}
     />

@@ -1,3 +1,4 @@
+import { useCramped } from '../../hooks/useCramped';
 import { useWords, type AppWords } from '../../hooks/useWords';
 import { IconBadge, Row, Stack, Text, type IconName } from '../ui';
 
@@ -14,11 +15,12 @@ const ICONS = {
 
 export function Promises({ ids }: { ids: (keyof typeof ICONS)[] }) {
   const { onboarding } = useWords().words;
+  const cramped = useCramped();
   return (
     <Stack gap="xl">
       {ids.map((id) => (
         <Row key={id} gap="lg" style={{ alignItems: 'flex-start' }}>
-          <IconBadge name={ICONS[id]} />
+          {!cramped && <IconBadge name={ICONS[id]} />}
           <Stack gap="xs" style={{ flex: 1 }}>
             <Text bold level={2}>
               {onboarding[id].title}
