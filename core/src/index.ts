@@ -5,6 +5,7 @@ export * from './services/links';
 export * from './services/rights';
 export * from './services/secrets';
 export * from './services/words';
+export * from './utils/account';
 export * from './utils/calendar';
 export * from './utils/facts';
 export * from './utils/fill';

@@ -25,6 +25,7 @@ export const FIELD_PURPOSES = {
   'app-username': { latin: true, input: { ...exact, autoComplete: 'username', maxLength: 100 } },
   'app-password': { ownSecret: true, latin: true, input: { ...secret, autoComplete: 'current-password' } },
   'app-new-password': { ownSecret: true, latin: true, input: { ...secret, autoComplete: 'new-password' } },
+  'app-recovery-code': { latin: true, input: { ...exact, autoCapitalize: 'characters', maxLength: 60 } },
   'app-pin': { ownSecret: true, latin: true, input: { ...secret, inputMode: 'numeric' } },
   'backup-password': { ownSecret: true, latin: true, input: secret },
 } satisfies Record<string, Purpose>;
