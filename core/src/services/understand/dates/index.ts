@@ -10,7 +10,7 @@ import { asQuoted, countedDates } from './counted';
 import { letterDateOf } from './letter-date';
 import { mentionsOf } from './mentions';
 import { doubtsAbout, isEvent } from './missing';
-import { periodsOf } from './periods';
+import { type ActionPeriod, periodsOf } from './periods';
 import { type FoundDate, printedDates } from './printed';
 
 import type { Verify } from './verify';
@@ -29,6 +29,11 @@ const NO_CUES: KindCues = {
   hints: [],
   periods: false,
 };
+
+/** A denial's warning about staying is not an order to leave by a date. */
+const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decision'];
+/** An order made in absence can be enforced at once: a date months away would reassure falsely. */
+const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'unknown-notice'];
 
 export async function datesOf(
   letter: Letter,
@@ -50,16 +55,17 @@ export async function datesOf(
   // The same paragraph about appeals is printed on decisions that the holder won.
   const hasWon = outcome === 'sustained' || outcome === 'remanded';
   const periods = hasWon ? [] : periodsOf(letter);
-  const isCounted = (anchor: string) => cues.periods && (cues.needs !== 'event' || anchor === 'event');
-  const counted = await countedDates(
-    periods.filter(({ anchor }) => isCounted(anchor)),
-    { mentions, letterDate, dates },
-    verify,
+  const isCounted = ({ anchor, purpose }: ActionPeriod) =>
+    cues.periods &&
+    (cues.needs !== 'event' || anchor === 'event') &&
+    (purpose !== 'depart' || GRANTS_TIME_TO_LEAVE.includes(kind));
+  const counted = await countedDates(periods.filter(isCounted), { mentions, letterDate, dates }, verify);
+  const quoted = periods.filter(
+    (period) =>
+      !isCounted(period) &&
+      !period.passage.isSmallPrint &&
+      (period.purpose === 'depart' || QUOTES_PERIODS.includes(kind)),
   );
-  const quoted =
-    kind === 'court-absentia-order' || kind === 'unknown-notice'
-      ? periods.filter(({ passage }) => !passage.isSmallPrint)
-      : [];
 
   const all = [...dates, ...counted.dates];
   const dateToBeSet =

@@ -18,7 +18,7 @@ export interface ActionPeriod extends PrintedPeriod {
 }
 
 const OPENS_PERIOD = cue(
-  '(within|inside|in|have|has|granted|allowed|given|afforded|allow|give you|giving you|than|up to|least|due|terminates?|ends?|expires?|is|by) (a |the )?(period of |maximum of |next |full )?$',
+  '(within|inside|in|have|has|granted|allowed|given|afforded|allow|give you|giving you|than|up to|least|due|terminates?|ends?|expires?|is|by|not be made for) (a |the )?(period of |maximum of |next |full )?$',
 );
 const ANCHORS = {
   letter: cue(
@@ -79,7 +79,7 @@ function purposeOf(before: string, after: string): DateFact['purpose'] {
   const purpose =
     lastCue(PURPOSES, before) ??
     (Object.keys(PURPOSES) as (keyof typeof PURPOSES)[]).find((id) => PURPOSES[id].test(after));
-  return purpose ?? (/\b(?:must|have|has to|due)\b/i.test(sentence) ? 'respond' : undefined);
+  return purpose ?? (/\b(?:must|have|has to|due|final decision)\b/i.test(sentence) ? 'respond' : undefined);
 }
 
 function anchorOf(after: string): ActionPeriod['anchor'] {

@@ -9,7 +9,8 @@ const STREET =
   /\b\d{1,5} (?:[A-Z0-9][\w.'-]* ){1,4}?(?:St|Street|Ave|Avenue|Blvd|Boulevard|Rd|Road|Dr|Drive|Plaza|Pkwy|Parkway|Way|Lane|Ln|Pike|Place|Square|Broadway|Highway|Hwy|Freeway|Circle|Center)\b/i;
 const TO_ZIP_CODE = /^.{0,90}?\b[A-Z]{2},? ?\d{5}(?:-\d{4})?/;
 const NAMES_PLACE = cue(
-  'place|location|where|court address|(office|center|court) (address|location)|come to|support center|courtroom|^(office|at)',
+  'place|location|where|(office|center|court|reporting|interview|appointment) address|come to|application support|support center|courtroom|^(office|at)$',
+  '(appear|hearing|report|held|come) ~ at$',
 );
 const LEADS_TO_PLACE = cue(
   '(appear|come|report|held|hearing|interview|ceremony|check in|administered|sitting|located|present|deliver|surrender)',
@@ -46,14 +47,12 @@ export function placeOf(letter: Letter): Quote | undefined {
 }
 
 function labelsOf(letter: Letter, passage: Passage, before: string): string[] {
-  const above = neighbour(letter, passage, 'above');
   // The building's name can stand between the label and the street.
-  const places = [
-    neighbour(letter, passage, 'left'),
-    above,
-    above && neighbour(letter, above, 'above'),
-    above && neighbour(letter, above, 'left'),
-  ];
+  const places = [neighbour(letter, passage, 'left')];
+  for (let line: Passage | undefined = passage, row = 0; line && !line.isProse && row < ADDRESS_LINES; row++) {
+    line = neighbour(letter, line, 'above');
+    places.push(line, line && !line.isProse ? neighbour(letter, line, 'left') : undefined);
+  }
   return [
     before,
     ...places.flatMap((place) => (place && (!place.isProse || place.text.endsWith(':')) ? place.text : [])),

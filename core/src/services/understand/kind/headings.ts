@@ -1,7 +1,7 @@
 import { cue, squash } from '../../../utils/cue';
 import { occursWithSlips } from '../../../utils/near-match';
 import type { Letter, Passage } from '../layout/letter';
-import { valuePlaces } from '../layout/neighbours';
+import { neighbour, valuePlaces } from '../layout/neighbours';
 
 export interface Heading {
   letters: string;
@@ -44,7 +44,15 @@ export function headingsOf(letter: Letter): Heading[] {
     if (passage.isItem && !passage.isTicked) return [];
     // "Denial - Form I-485" holds a title of its own before the dash.
     const parts = passage.text.split(/ ?[|:(–—] ?| - /);
-    return [passage.text, ...(parts.length > 1 ? parts : [])].map((text) => ({ letters: squash(text), weight }));
+    const below = neighbour(letter, passage, 'below');
+    const wrapped =
+      below && !below.isProse && Math.abs(below.size / passage.size - 1) < 0.15
+        ? [`${passage.text} ${below.text}`]
+        : [];
+    return [passage.text, ...(parts.length > 1 ? parts : []), ...wrapped].map((text) => ({
+      letters: squash(text),
+      weight,
+    }));
   });
 }
 

@@ -20,6 +20,10 @@ const MOST_HINTS = 3;
 /** What a kind must show of its own to take over the evidence of the kind that it extends. */
 const OWN_TO_EXTEND = 2.5;
 
+/** The Board or the visa center sends a handful of kinds, so its letterhead says more than that of USCIS. */
+const hasFewKinds = ({ senders }: KindCues) =>
+  Object.values(KIND_CUES).filter((other) => other.senders[0] === senders[0]).length <= 5;
+
 /** The evidence for every kind, the best first. */
 export function scoreKinds(letter: Letter, clues: Clues): Score[] {
   const headings = headingsOf(letter);
@@ -37,7 +41,12 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
         (cues.applications.includes(clues.application ?? '') ? POINTS.application : 0);
       return [
         id,
-        { points, titled, isStated: stated >= POINTS.statement, sender: cues.senders.length ? SENDER_POINTS[fit] : 0 },
+        {
+          points,
+          titled,
+          isStated: stated >= POINTS.statement,
+          sender: cues.senders.length ? SENDER_POINTS[fit] + (fit === 'same' && hasFewKinds(cues) ? 1 : 0) : 0,
+        },
       ];
     }),
   );
