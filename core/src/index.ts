@@ -12,3 +12,4 @@ export * from './utils/fill';
 export * from './utils/kinds';
 export * from './utils/languages';
 export * from './utils/reading';
+export { foldTyped } from './utils/fold';
