@@ -9,6 +9,7 @@ import {
   type PageProblem,
 } from '../../utils/pageFiles';
 import type { FileBytes } from '../api';
+import { onErrand } from '../lock/errand';
 import { picker } from './picker';
 import type { PickedFile, Source } from './types';
 
@@ -45,7 +46,7 @@ interface Listener {
 
 /** Asks for up to `room` more pages, ready to send. A bad file is reported and does not stop the good ones. */
 export async function capturePages(source: Source, room: number, { onPicked, onPage }: Listener) {
-  const files = await picker.pick(source);
+  const files = await onErrand(() => picker.pick(source));
   if (files === 'camera-denied') return files;
   onPicked();
 

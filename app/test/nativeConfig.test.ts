@@ -1,0 +1,68 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { SCRIPTS } from '../src/utils/tokens';
+
+// Reads the native projects that Expo generates. Nothing is compiled.
+
+const APP = join(__dirname, '..');
+const LEFT_OUT = ['node_modules', 'dist', 'src', 'test', 'ios', 'android', '.expo'];
+let root;
+
+function generated(platform, ending) {
+  const folder = join(root, 'app', platform);
+  const path = readdirSync(folder, { recursive: true }).find((entry) => entry.endsWith(ending));
+  return readFileSync(join(folder, path), 'utf8');
+}
+
+beforeAll(() => {
+  root = mkdtempSync(join(tmpdir(), 'prebuild-'));
+  cpSync(APP, join(root, 'app'), { recursive: true, filter: (path) => !LEFT_OUT.includes(basename(path)) });
+  symlinkSync(join(APP, '../node_modules'), join(root, 'node_modules'), 'junction');
+  execFileSync(process.execPath, [join(root, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: join(root, 'app'),
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    stdio: 'pipe',
+  });
+}, 300_000);
+afterAll(() => rmSync(root, { recursive: true }));
+
+describe('Android', () => {
+  const manifest = () => generated('android', join('main', 'AndroidManifest.xml'));
+
+  test('adds only the permissions that the app uses', () => {
+    const asked = manifest()
+      .match(/<uses-permission[^>]*>/g)
+      .filter((tag) => !tag.includes('tools:node="remove"'));
+    const names = asked.map((tag) => /permission\.(\w+)/.exec(tag)[1]);
+    expect(names.sort()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+  });
+
+  test('makes no backup, update check or push registration', () => {
+    expect(manifest()).toContain('android:allowBackup="false"');
+    expect(manifest()).toContain('"expo.modules.updates.ENABLED" android:value="false"');
+    expect(manifest()).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
+  });
+
+  test('has a font for each script', () => {
+    for (const { family } of Object.values(SCRIPTS))
+      expect(generated('android', 'MainApplication.kt')).toContain(`"${family}"`);
+  });
+});
+
+describe('iOS', () => {
+  test('asks only for the camera, photos and Face ID', () => {
+    expect(
+      generated('ios', 'Info.plist')
+        .match(/NS\w+(?=UsageDescription)/g)
+        .sort(),
+    ).toEqual(['NSCamera', 'NSFaceID', 'NSPhotoLibrary']);
+  });
+
+  test('has no push entitlement and makes no update check', () => {
+    expect(generated('ios', '.entitlements')).not.toContain('aps-environment');
+    expect(generated('ios', 'Info.plist')).not.toContain('remote-notification');
+    expect(generated('ios', 'Expo.plist')).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
+  });
+});
