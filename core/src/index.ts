@@ -11,5 +11,6 @@ export * from './utils/facts';
 export * from './utils/fill';
 export * from './utils/kinds';
 export * from './utils/languages';
+export * from './utils/questions';
 export * from './utils/reading';
 export { foldTyped } from './utils/fold';

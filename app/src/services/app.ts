@@ -1,5 +1,6 @@
 import { explainNotice } from './api';
 import { sweepPlainCopies } from './capture';
+import { startChat } from './chat/queue';
 import { startLock } from './lock';
 import { authenticator } from './lock/authenticator';
 import { watchConnection } from './network';
@@ -11,7 +12,7 @@ import { createVault } from './vault';
 import { createPlatform } from './vault/platform';
 
 /** What runs for as long as the app does. The session comes last: it opens the vault, which wakes the others. */
-const JOBS: (() => AppThunk<unknown>)[] = [startLock, startOutbox, startSession];
+const JOBS: (() => AppThunk<unknown>)[] = [startLock, startOutbox, startChat, startSession];
 
 /** Builds the services and the store, and sets them going. */
 export function startApp(overrides: Partial<Services> = {}) {

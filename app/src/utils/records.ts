@@ -54,6 +54,7 @@ export const messageSchema = synced.extend({
   /** What sort of answer this is, or why a question failed. */
   kind: z.string().optional(),
   language: z.string().optional(),
+  links: z.array(z.object({ title: z.string(), url: z.string() })).optional(),
 });
 
 export const RECEIPT_NUMBER = /^[A-Z]{3}\d{10}$/;
