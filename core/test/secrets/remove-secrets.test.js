@@ -17,6 +17,15 @@ user ana.lopez / «mariposa»
 «482913»
 they texted me «482 913» what now
 pin «1985»
+my password is «correct horse battery»
+my password is "«good morning»"
+password «sunshine» can you check
+password: «12 monkeys»
+my password is «p@ss/w0rd»
+the code they sent is «48 29 13»
+I got a text with «482913» should I give it
+access code «ABCD EFGH JKLM»
+密码是«小白兔»
 otp«482913»
 the code is «four eight two nine one three»
 access code «QX7K 22PM 9ZRT» where does it go
@@ -66,6 +75,14 @@ Where is the access code on form I-797C?
 My A-number is A123-456-789
 my number is 123 456 789
 zip code 10001
+Boston MA 02203
+I live at 1234 Main St, what is the code of the building
+I changed my password recently
+my password stopped working
+esqueci minha senha ontem
+j'ai perdu mon mot de passe hier
+我的密码是什么
+shu bisir iza ma re7t
 Do I need a social security card for the I-765?
 I paid $1,440 with my card in 2026
 Did I pass the N-400 test on June 1, 2027?

@@ -14,7 +14,7 @@ export interface Cue {
 }
 
 const LONGEST_CUE = 5;
-const SHORTEST_MISSPELT = 7;
+const SHORTEST_MISSPELT = 8;
 
 const inAllLanguages = (lists: Record<string, string[]>) => Object.values(lists).flat();
 const tokensOf = (phrase: string) => tokenize(phrase, () => false).map((token) => token.text);
@@ -24,6 +24,8 @@ export const IS = wordSet(words.is);
 export const FILLER = wordSet(words.filler);
 /** Words that follow "my password is" without being one. */
 export const ORDINARY = wordSet(words.ordinary);
+/** Words such as "forgot", which show that a password is being talked about and not given. */
+export const MISHAP = wordSet(words.mishap);
 export const DIGIT_NAMES = wordSet(words.digits);
 
 const CUES = new Map(
@@ -38,6 +40,7 @@ const withoutArticle = (phrase: string) => phrase.replace(/^[وب]?ال|^و/, ''
 const sortedLetters = (word: string) => [...word].sort().join('');
 
 const isMisspeltPassword = (phrase: string) =>
+  phrase.length >= SHORTEST_MISSPELT - 1 &&
   !/\d/.test(phrase) &&
   LONG_PASSWORD_WORDS.some(
     (cue) =>
@@ -50,7 +53,14 @@ const exactKind = (phrase: string) => CUES.get(phrase) ?? CUES.get(withoutArticl
 
 export const isCue = (word: string) => (exactKind(word) ?? 'harmless') !== 'harmless';
 
+const OPENINGS = new Set([...CUES.keys()].map((cue) => cue.split(' ')[0]));
+const PASSWORD_INITIALS = new Set(LONG_PASSWORD_WORDS.map((cue) => cue[0]));
+
 function cueAt(tokens: Token[], from: number): Cue | undefined {
+  const opening = tokens[from]?.text ?? '';
+  // This runs at every key press, and most words cannot start a cue.
+  if (!OPENINGS.has(opening) && !OPENINGS.has(withoutArticle(opening)) && !PASSWORD_INITIALS.has(opening[0])) return;
+
   const phrases: string[] = [];
   for (const { text } of tokens.slice(from, from + LONGEST_CUE)) {
     phrases.push(phrases.length ? `${phrases.at(-1)} ${text}` : text);

@@ -1,17 +1,9 @@
 import { findCues, isCue } from './cues';
-import { digitCount, hasSecretShape } from './shapes';
-import { SECRET_MARK, type Token, tokenize } from './tokens';
+import { hasSecretShape } from './shapes';
+import { SECRET_MARK, tokenize } from './tokens';
 import { cuedValues, pairedValues } from './values';
 
 export { SECRET_MARK };
-
-/** Six digits with next to nothing around them are a pasted one-time code. */
-const bareCode = (tokens: Token[]) =>
-  tokens.length > 3
-    ? []
-    : tokens.flatMap((token, index) =>
-        digitCount(token) === 6 && /^\d{3}[ -]?\d{3}$/.test(token.text) ? [index] : [],
-      );
 
 /**
  * Takes passwords, PINs, one-time and access codes, invoice IDs, and Social Security and card numbers out of typed
@@ -20,7 +12,7 @@ const bareCode = (tokens: Token[]) =>
 export function removeSecrets(text: string): { text: string; found: boolean } {
   const tokens = tokenize(text, isCue);
   const cues = findCues(tokens);
-  const secret = new Set([...cuedValues(tokens, cues), ...pairedValues(tokens, cues), ...bareCode(tokens)]);
+  const secret = new Set([...cuedValues(tokens, cues), ...pairedValues(tokens, cues)]);
   tokens.forEach((token, index) => hasSecretShape(token) && secret.add(index));
 
   const pieces = tokens.map(({ gap, raw }, index) => {

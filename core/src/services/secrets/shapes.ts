@@ -19,7 +19,7 @@ const CASE_REFERENCE = new RegExp(
 const EVERYDAY_NUMBER = new RegExp(
   `^(?:${[
     '(?:\\+?1[ .-]?)?\\(?\\d{3}\\)?[ .-]?\\d{3}[ .-]?\\d{4}|\\+[\\d ().-]+', // Phones.
-    '\\d{1,2}[ ./-]\\d{1,2}[ ./-]\\d{2,4}|\\d{4}[./-]\\d{1,2}[./-]\\d{1,2}|(?:\\d{1,2}[ /])?(?:19|20)\\d\\d', // Dates.
+    '[0-3]?\\d[ ./-][0-3]?\\d[ ./-]\\d{2,4}|\\d{4}[./-]\\d{1,2}[./-]\\d{1,2}|(?:\\d{1,2}[ /])?(?:19|20)\\d\\d', // Dates.
     `\\d{0,2}-?${MONTH}-?\\d{1,2}(?:st|nd|rd|th)?|\\d{1,2}-?${MONTH}-?\\d{2,4}|${MONTH}-?20[23]\\d`,
     '\\d{2,3}[ -]?\\d{3}[ -]?\\d{3}', // A-numbers without their letter.
     '\\d{1,3}(?:\\.\\d\\d)?-?[a-z]{2,9}!?|[\\d.]+(?:\\$|usd)', // 10th, 30days, 8.30am, 500$.
@@ -52,6 +52,8 @@ function isCardNumber(token: Token): boolean {
 }
 
 const isSocialSecurityNumber = ({ text }: Token) => /^#?\d{3}[ .-]\d{2}[ .-]\d{4}(?!\d)/.test(text);
+/** No other number in an immigration case has six digits. */
+const isOneTimeCode = ({ text }: Token) => /^\d{3}[ -]?\d{3}$/.test(text);
 const isInvoiceId = ({ text }: Token) => /^ivsca\d{6,}/.test(text);
 const isGroupedCode = ({ text }: Token) =>
   /^[a-z\d]{3,6}(?:-[a-z\d]{3,6}){2,5}$/.test(text) && /[a-z]\d|\d[a-z]/.test(text);
@@ -71,5 +73,6 @@ function isPasswordShaped({ raw, text }: Token): boolean {
 export const hasSecretShape = (token: Token) =>
   isSocialSecurityNumber(token) ||
   isCardNumber(token) ||
+  isOneTimeCode(token) ||
   isInvoiceId(token) ||
   (!isCaseReference(token) && !isEverydayNumber(token) && (isGroupedCode(token) || isPasswordShaped(token)));

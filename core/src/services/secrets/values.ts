@@ -1,20 +1,10 @@
-import { type Cue, type CueKind, DIGIT_NAMES, FILLER, IS, ORDINARY } from './cues';
+import { type Cue, type CueKind, DIGIT_NAMES } from './cues';
+import { isLinking, isUnusualWord, LONGEST_PHRASE, plainPassword, runFrom } from './plain-words';
 import { digitCount, isCaseReference, isCodeLike, isEmail, isEverydayNumber } from './shapes';
 import { SECRET_MARK, type Token } from './tokens';
 
 /** How many tokens a value may stand from its cue. */
 const REACH = 14;
-const LONGEST_PHRASE = 5;
-const CLAUSE_END = /[,.;?，。،؛؟？।\n]/;
-const POINTS_AT = /[:：="“«„'‘]|[-–—] /;
-
-const isLatin = ({ text }: Token) => /^[a-z]/.test(text);
-const isLinking = ({ text }: Token) => IS.has(text) || FILLER.has(text);
-const isUnusualWord = (token: Token) =>
-  token.text.length >= 3 &&
-  !isLinking(token) &&
-  !ORDINARY.has(token.text.replace(/!+$/, '')) &&
-  !isCaseReference(token);
 
 /** `direct`: only words like "is" and "my" stand between the cue and the token. */
 function fits(kind: CueKind, token: Token, direct: boolean): boolean {
@@ -37,47 +27,12 @@ function nearestValue(tokens: Token[], cue: Cue, step: 1 | -1, cueKinds: Map<num
     if (token.raw === SECRET_MARK) return index;
     if (/[.?？؟。]/.test(tokens[step > 0 ? index : index + 1]?.gap ?? '')) direct = false;
     const namedAsHarmless = step < 0 && [1, 2].some((back) => cueKinds.get(index - back) === 'harmless');
-    if (!namedAsHarmless && fits(cue.kind, token, direct)) return index;
+    // Some way before a cue, four digits are more likely a house or room number.
+    const weak = step < 0 && !direct && digitCount(token) === 4;
+    if (!namedAsHarmless && !weak && fits(cue.kind, token, direct)) return index;
     direct &&= isLinking(token) || cueKinds.has(index);
   }
   return undefined;
-}
-
-/** The tokens from `from` on that pass the test, within one clause. */
-function runFrom(tokens: Token[], from: number, limit: number, test: (token: Token) => boolean): number[] {
-  const run: number[] = [];
-  for (const token of tokens.slice(from, from + limit)) {
-    if (!test(token) || (run.length && CLAUSE_END.test(token.gap))) break;
-    run.push(from + run.length);
-  }
-  return run;
-}
-
-/** A password made of plain words is known only by its place: "password is sunshine", "пароль солнышко". */
-function wordsAfter(tokens: Token[], cue: Cue): number[] {
-  const linking = runFrom(tokens, cue.to + 1, REACH, isLinking);
-  const from = cue.to + 1 + linking.length;
-  const [value, next, cueWord] = [tokens[from], tokens[from + 1], tokens[cue.to]];
-  const between = tokens.slice(cue.to + 1, from + 1);
-  if (!value || !cueWord || !isUnusualWord(value) || between.some(({ gap }) => CLAUSE_END.test(gap))) return [];
-
-  const announced = POINTS_AT.test(value.gap) || between.some(({ text }) => IS.has(text));
-  const endsClause = !next || CLAUSE_END.test(next.gap) || IS.has(next.text);
-  const changesScript = isLatin(value) && !isLatin(cueWord);
-  if (announced) return runFrom(tokens, from, LONGEST_PHRASE, isUnusualWord);
-  const followsPreposition = isLatin(cueWord) && linking.length > 0;
-  return changesScript || (endsClause && !followsPreposition) ? [from] : [];
-}
-
-/** "sunshine is my password" */
-function wordBefore(tokens: Token[], cue: Cue): number[] {
-  const before = tokens.slice(Math.max(0, cue.from - LONGEST_PHRASE), cue.from).reverse();
-  const distance = before.findIndex((token) => !isLinking(token));
-  const value = before[distance];
-  const announced = before.slice(0, distance).some(({ text }) => IS.has(text));
-  const index = cue.from - 1 - distance;
-  const opensClause = index === 0 || CLAUSE_END.test(value?.gap ?? '');
-  return value && announced && opensClause && isUnusualWord(value) ? [index] : [];
 }
 
 /** A code said digit by digit, or printed in capitals: "four eight two nine", "QXKM PRTZ". */
@@ -85,11 +40,15 @@ function spelledCode(tokens: Token[], cue: Cue): number[] {
   const from = cue.to + 1 + runFrom(tokens, cue.to + 1, REACH, isLinking).length;
   const spoken = runFrom(tokens, from, 20, ({ text }) => DIGIT_NAMES.has(text));
   if (spoken.length >= 4) return spoken;
-  return /^[A-Z]{3,6}(?:-[A-Z]{3,6}){1,5}$/.test(tokens[from]?.raw ?? '') ? [from] : [];
+  const groups = runFrom(tokens, from, LONGEST_PHRASE, ({ raw }) => /^[A-Z]{4}(?:-[A-Z]{3,6}){0,5}$/.test(raw));
+  return groups.length > 2 || tokens[from]?.raw.includes('-') ? groups : [];
 }
 
 /** A code typed in groups with spaces goes on past its first group. */
 const isCodeGroup = (token: Token) => /^[A-Z\d ]{3,14}$/.test(token.raw) && !isCaseReference(token);
+
+/** A password can hold punctuation that would otherwise end it: p@ss/w0rd. */
+const isJoinedOn = ({ gap, raw }: Token) => /^[/|=():;]+$/.test(gap) && /^[!-~]+$/.test(raw);
 
 /** The indexes of the tokens that the cues point at. */
 export function cuedValues(tokens: Token[], cues: Cue[]): number[] {
@@ -98,13 +57,13 @@ export function cuedValues(tokens: Token[], cues: Cue[]): number[] {
 
   return cues.flatMap((cue) => {
     if (cue.kind === 'harmless') return [];
-    const spelled = spelledCode(tokens, cue);
-    const words = cue.kind === 'password' ? wordsAfter(tokens, cue).filter((index) => !cueKinds.has(index)) : [];
+    const words = cue.kind === 'password' ? plainPassword(tokens, cue).filter((index) => !cueKinds.has(index)) : [];
     const value = nearestValue(tokens, cue, 1, cueKinds) ?? nearestValue(tokens, cue, -1, cueKinds);
-    if (value === undefined) return [...spelled, ...words, ...(cue.kind === 'password' ? wordBefore(tokens, cue) : [])];
+    if (value === undefined) return [...spelledCode(tokens, cue), ...words];
     if (tokens[value]?.raw === SECRET_MARK) return [];
     const groups = runFrom(tokens, value, LONGEST_PHRASE, isCodeGroup);
-    return [...spelled, ...words, value, ...groups];
+    const rest = cue.kind === 'password' ? runFrom(tokens, value + 1, REACH, isJoinedOn) : [];
+    return [...words, value, ...groups, ...rest];
   });
 }
 
