@@ -124,7 +124,19 @@ describe('removeSecrets', () => {
   });
 
   test('a code is removed in any digits, on either side of a cue in any language', () => {
-    const cues = fc.constantFrom('code', 'código', 'kòd', 'رمز', '验证码', 'код', 'mã', 'कोड', 'ਕੋਡ', 'কোড', 'کد');
+    const cues = fc.constantFrom(
+      'code',
+      'código',
+      'kòd',
+      'رمز',
+      '验证码',
+      'код',
+      'mã xác minh',
+      'कोड',
+      'ਕੋਡ',
+      'কোড',
+      'کد',
+    );
     fc.assert(
       fc.property(cues, digits('4,8'), fc.constantFrom(...ZEROS), fc.boolean(), (cue, number, zero, cueFirst) => {
         const around = (value) => (cueFirst ? `${cue} ${value}` : `${value} ${cue}`);

@@ -43,7 +43,7 @@ function wordsAfter(tokens: Token[], cue: Cue): number[] {
   if (between.some(({ text, gap }) => IS.has(text) || POINTS_AT.test(gap))) return announcedPhrase(tokens, from);
 
   // Many languages, and people in a hurry, use no "is": "пароль солнышко". But not "the password for the website".
-  const nearby = tokens.slice(Math.max(0, cue.from - LONGEST_PHRASE), from + 2);
+  const nearby = tokens.slice(Math.max(0, cue.from - LONGEST_PHRASE), from + 4);
   const followsPreposition = linking.length > 0 && /^[a-z]/.test(tokens[cue.to]?.text ?? '');
   return isUnusualWord(value) && !followsPreposition && !nearby.some(({ text }) => MISHAP.has(text)) ? [from] : [];
 }
