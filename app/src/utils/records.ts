@@ -106,10 +106,16 @@ const accountSchema = single.extend({
   username: z.string(),
   plan: z.enum(['free', 'plus']),
   planExpiresAt: z.string().nullish(),
+  subscriptionStatus: z.string().nullish(),
 });
 
 /** How far an account has synced. Its id is the account's. */
-const syncSchema = z.object({ id: idSchema, cursor: z.string().optional() });
+const syncSchema = z.object({
+  id: idSchema,
+  cursor: z.int().min(0),
+  /** The pages that the server is known to hold. */
+  storedPageIds: z.array(idSchema),
+});
 
 export const RECORD_SCHEMAS = {
   notices: noticeSchema,

@@ -24,6 +24,9 @@ export interface Session {
   reading?: { noticeId: string; progress?: Progress };
   /** The outbox is waiting to try again. */
   stalled: boolean;
+  /** The server did not confirm the account's session. */
+  needsSignIn?: boolean;
+  sync?: 'working' | 'done' | 'waiting' | 'full';
 }
 
 const initialState = (): Session => ({
