@@ -45,7 +45,9 @@ CREATE TABLE "pages" (
 	"user_id" uuid NOT NULL,
 	"notice_id" text NOT NULL,
 	"page_order" integer NOT NULL,
+	"page_id" text NOT NULL,
 	"object_key" text NOT NULL,
+	"sealed_key" "bytea" NOT NULL,
 	"mime" text NOT NULL,
 	"size" integer NOT NULL,
 	CONSTRAINT "pages_user_id_notice_id_page_order_pk" PRIMARY KEY("user_id","notice_id","page_order")

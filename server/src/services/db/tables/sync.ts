@@ -28,7 +28,11 @@ export const pages = pgTable(
     userId: ownerColumn(),
     noticeId: text('notice_id').notNull(),
     order: integer('page_order').notNull(),
+    /** The app's name for this photo. A retaken page has a new one. */
+    pageId: text('page_id').notNull(),
     objectKey: text('object_key').notNull(),
+    /** The object's own key, encrypted. Without this row the object can never be opened. */
+    sealedKey: bytes('sealed_key').notNull(),
     mime: text('mime').notNull(),
     size: integer('size').notNull(),
   },
