@@ -12,6 +12,8 @@
     <meta name="theme-color" content="#171614" media="(prefers-color-scheme: dark)" />
     <!-- A browser's translator would send the letter's words to its maker. -->
     <meta name="google" content="notranslate" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       :root {

@@ -1,4 +1,8 @@
+import { deleteAccount, forgetSession } from '../services/account';
+import { resetDraft } from '../services/capture/draft';
+import { sweepHandedFiles } from '../services/handover';
 import { eraseDevice } from '../services/store/lifecycle';
+import { useAccount } from './useAccount';
 import { useAppNavigation } from './useAppNavigation';
 import { useConfirm } from './useConfirm';
 import { useAppDispatch } from './useStore';
@@ -10,6 +14,7 @@ export function useErase() {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const toast = useToast();
+  const { account } = useAccount();
   const { common, device } = useWords().words;
   const { settings } = device;
 
@@ -23,6 +28,10 @@ export function useErase() {
 
   async function erase(success: string) {
     navigation.reset({ routes: [{ name: 'Home' }] });
+    resetDraft();
+    sweepHandedFiles();
+    // A keychain that fails must not stand between someone and erasing their letters.
+    await dispatch(forgetSession()).catch(() => undefined);
     toast((await dispatch(eraseDevice())) ? success : common.failed);
   }
 
@@ -30,6 +39,14 @@ export function useErase() {
     /** For someone who cannot get in. An account, if there is one, is left as it is. */
     async eraseDevice(reason?: string) {
       if (await ask(settings.erase, reason, settings.eraseWarning)) await erase(settings.erased);
+    },
+
+    /** The account is said to be gone only once the server has confirmed it. Erasing the device needs no network. */
+    async eraseEverything() {
+      if (!(await ask(settings.erase, settings.eraseWarning, account && settings.eraseAccount))) return;
+      const remote = await dispatch(deleteAccount());
+      if (remote === 'failed' && !(await ask(settings.eraseHere, settings.accountRemains))) return;
+      await erase(remote === 'deleted' ? settings.erasedEverywhere : settings.erased);
     },
   };
 }

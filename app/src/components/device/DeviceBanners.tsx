@@ -1,11 +1,16 @@
+import { useDueReminders } from '../../hooks/useReminders';
 import { useVault } from '../../hooks/useVault';
 import { useWords } from '../../hooks/useWords';
-import { Button, Callout } from '../ui';
+import { Button, Callout, List } from '../ui';
+import { DateRow } from './DateRow';
+import { ReminderNote } from './ReminderNote';
+import { ReplacementQuestions } from './ReplacementQuestions';
 
-/** What Home has to say about the user's data and reminders. */
+/** What cannot wait on Home: data that is not safe, dates that may have changed, and reminders that are due. */
 export function DeviceBanners() {
   const { common, device } = useWords().words;
   const { saveFailed, damaged, saveAgain } = useVault();
+  const due = useDueReminders();
   return (
     <>
       {saveFailed && (
@@ -14,6 +19,16 @@ export function DeviceBanners() {
         </Callout>
       )}
       {damaged && <Callout tone="caution" message={device.vault.damaged} />}
+      <ReplacementQuestions />
+      {due.length > 0 && (
+        <ReminderNote title={device.reminders.title}>
+          <List>
+            {due.map(({ keyDateId, notice, date }) => (
+              <DateRow key={keyDateId} notice={notice} date={date} />
+            ))}
+          </List>
+        </ReminderNote>
+      )}
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { standingDates, whenOf } from '../../utils/noticeDates';
 import { ONLY, type Notice, type NoticeStatus } from '../../utils/records';
+import { remindersOf } from '../../utils/reminders';
+import { findReplacements } from '../../utils/replacements';
+import { timelineOf } from '../../utils/timeline';
 import type { RootState } from './types';
 
 const DEFAULT_LEAD_DAYS = [7, 1];
@@ -27,4 +30,12 @@ export const selectUpcomingDates = createSelector([selectNotices, selectToday], 
     .flatMap(standingDates)
     .filter(({ date }) => date.date >= today)
     .sort((a, b) => (whenOf(a.date) < whenOf(b.date) ? -1 : 1)),
+);
+
+export const selectReminders = createSelector([selectUpcomingDates, selectLeadDays], remindersOf);
+export const selectReplacements = createSelector([selectUpcomingDates, selectNotices], findReplacements);
+
+export const selectTimeline = createSelector(
+  [selectNotices, (state: RootState) => state.events, selectToday],
+  (notices, events, today) => timelineOf(notices, newestFirst(events), today),
 );

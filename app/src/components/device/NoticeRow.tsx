@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNoticeStatus } from '../../hooks/useNotice';
+import { useNoticeWords } from '../../hooks/useNoticeWords';
+import { useWords } from '../../hooks/useWords';
+import { dayOf } from '../../utils/noticeDates';
+import type { Notice } from '../../utils/records';
+import { Icon, ListRow, Row, Text } from '../ui';
+
+const STATUS_LOOKS = {
+  pending: { icon: 'clock', color: 'caution' },
+  processing: { icon: 'retry', color: 'action' },
+  explained: { icon: 'done', color: 'action' },
+  failed: { icon: 'warning', color: 'caution' },
+} as const;
+
+export function NoticeRow({ notice, trailing }: { notice: Notice; trailing?: ReactNode }) {
+  const { device } = useWords().words;
+  const navigation = useAppNavigation();
+  const { titleOf, dayText } = useNoticeWords();
+  const status = useNoticeStatus(notice.id) ?? notice.status;
+  const { icon, color } = STATUS_LOOKS[status];
+  return (
+    <ListRow
+      testID="notice-row"
+      title={titleOf(notice)}
+      subtitle={notice.sample ? device.notices.sample : dayText(dayOf(notice))}
+      trailing={trailing}
+      onPress={() => navigation.navigate('Explanation', { noticeId: notice.id })}
+    >
+      <Row gap="xs">
+        <Icon name={icon} color={color} size={18} />
+        <Text variant="small" color={color}>
+          {device.status[status]}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}
