@@ -1,1 +1,6 @@
-export {};
+export { CATALOGUE, KINDS_BY_AGENCY } from './catalogue';
+export { compose, ownSentencesOf } from './compose';
+export { type DateEntry, withAddedDate, withEditedDate, withKind, withoutDate } from './edits';
+export { type Detail, type Explanation, explanationSchema, type KeyDate } from './explanation';
+export { formatDay, formatTime } from './format';
+export { isPredictive } from './predictions';

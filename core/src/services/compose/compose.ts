@@ -1,0 +1,98 @@
+import glossary from '../../../data/glossary.json';
+import type { Day } from '../../utils/calendar';
+import type { Facts } from '../../utils/facts';
+import { fill } from '../../utils/fill';
+import type { Agency } from '../../utils/kinds';
+import type { Language } from '../../utils/languages';
+import { type AllowList, linksFor } from '../links';
+import type { Words } from '../words';
+import { CATALOGUE, type KindEntry, wordsFor } from './catalogue';
+import { detailsOf } from './details';
+import type { Explanation } from './explanation';
+import { formatDay } from './format';
+import { dateNoteOf, isToActOn, keyDatesOf } from './key-dates';
+
+export interface Reader {
+  language: Language;
+  today: Day;
+  allowList?: AllowList;
+}
+
+export const UNCERTAIN_BELOW = 0.6;
+const TERMS: Record<string, { term: string } | undefined> = glossary;
+
+/** Puts a letter's facts into the reader's language. Every sentence comes from the catalogue, or is quoted. */
+export function compose(facts: Facts, words: Words, { language, today, allowList }: Reader): Explanation {
+  const entry = CATALOGUE[facts.kind];
+  const { title, summary, why, action, next } = words.kinds[facts.kind];
+  const { steps, senders, attorney, notes } = words.explanation;
+  const agency = agencyOf(facts);
+  const reason = entry.attorney ?? (facts.kind === 'unknown-notice' ? concernOf(facts) : undefined);
+  const uncertain = facts.confidence < UNCERTAIN_BELOW || facts.doubts.length > 0;
+  return {
+    noticeType: facts.kind,
+    agency,
+    language,
+    title,
+    sender: agency === 'other' ? undefined : fill(notes.sender, { sender: senders[agency] }),
+    summary,
+    whyItMatters: why,
+    nextSteps: [action, ...entry.steps.map((step) => steps[step]), next],
+    keyDates: keyDatesOf(facts, words, today),
+    dateNote: dateNoteOf(facts, words),
+    confidence: facts.confidence,
+    uncertain,
+    warning: uncertain ? warningOf(facts, words) : undefined,
+    attorneyFlag: reason !== undefined,
+    attorneyReason: reason && attorney[reason],
+    details: detailsOf(facts, words),
+    terms: facts.terms.flatMap((id) => {
+      const [term, meaning] = [TERMS[id]?.term, wordsFor(words.glossary, id)];
+      return term && meaning ? { term, meaning } : [];
+    }),
+    receiptNumbers: facts.kind === 'suspected-scam' ? [] : facts.receiptNumbers,
+    sourceLinks: linksFor(entry.links, words, allowList),
+    factsAsOf: entry.asOf,
+    factsNote: fill(notes.factsAsOf, { date: formatDay(entry.asOf, words, { weekday: false }) }),
+  };
+}
+
+/** A few kinds come from more than one agency; their letterhead says which. */
+function agencyOf({ kind, sender }: Facts): Agency {
+  const isFromCourt = sender === 'court' && (kind === 'asylum-annual-fee' || kind === 'fear-decision');
+  return kind === 'unknown-notice' || isFromCourt ? sender : CATALOGUE[kind].agency;
+}
+
+/** Why a letter of no known kind still calls for an attorney. */
+function concernOf(facts: Facts): KindEntry['attorney'] {
+  if (facts.sender === 'enforcement') return 'ice';
+  if (facts.sender === 'court') return 'court';
+  if (facts.mentionsRemoval) return 'removal';
+  return facts.dates.some(isToActOn) || facts.periods.length ? 'unknown' : undefined;
+}
+
+function warningOf({ doubts }: Facts, { explanation }: Words): Explanation['warning'] {
+  return {
+    text: explanation.warning,
+    reasons: doubts.map(({ reason, page, spot }) => ({
+      reason,
+      text: fill(explanation.doubts[reason], { page: page ?? 1 }),
+      page: spot?.page ?? page,
+      crop: spot?.crop,
+    })),
+  };
+}
+
+/** The sentences that the product says in its own voice. Quotes from the letter are not among them. */
+export const ownSentencesOf = (explanation: Explanation): string[] =>
+  [
+    explanation.title,
+    explanation.summary,
+    explanation.whyItMatters,
+    ...explanation.nextSteps,
+    explanation.attorneyReason,
+    explanation.dateNote,
+    ...explanation.keyDates.flatMap(({ label, notes, passed }) => [label, ...notes, passed?.advice]),
+    ...explanation.details.flatMap(({ values }) => values.filter(({ quoted }) => !quoted).map(({ text }) => text)),
+    ...explanation.terms.map(({ meaning }) => meaning),
+  ].filter((sentence) => sentence !== undefined);
