@@ -1,14 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
 import { useChosenWording } from '../hooks/useChosenWording';
+import type { AppStore } from '../hooks/useStore';
 import { WordingContext } from '../hooks/useWords';
 import { Navigator } from './navigation/Navigator';
 import { Directed } from './ui';
 import { ConfirmProvider } from './ui/ConfirmProvider';
 import { ToastProvider } from './ui/ToastProvider';
 
-export function App() {
+export function App({ store }: { store: AppStore }) {
   const wording = useChosenWording();
   if (!wording) return null;
   return (
@@ -19,7 +21,9 @@ export function App() {
           <Directed style={{ flex: 1 }}>
             <ToastProvider>
               <ConfirmProvider>
-                <Navigator />
+                <Provider store={store}>
+                  <Navigator />
+                </Provider>
               </ConfirmProvider>
             </ToastProvider>
           </Directed>

@@ -1,4 +1,4 @@
-import { fill, isOfficialUrl } from '@notice/core';
+import { fill, hostOf, isOfficialUrl } from '@notice/core';
 import { openOfficialUrl } from '../services/links';
 import { useConfirm } from './useConfirm';
 import { useToast } from './useToast';
@@ -11,7 +11,7 @@ export function useOfficialLink(url: string) {
   const toast = useToast();
   if (!isOfficialUrl(url)) return undefined;
 
-  const domain = new URL(url).hostname.replace(/^www\./, '');
+  const domain = hostOf(url)?.replace(/^www\./, '') ?? '';
   async function open() {
     const agreed = await confirm({
       title: link.leaving,

@@ -1,6 +1,6 @@
-import { ACTION_ROLES, type DateFact } from '@notice/core';
+import { ACTION_ROLES, type DateEntry } from '@notice/core';
 import { useState, type ReactNode } from 'react';
-import { Form, useField } from 'react-final-form';
+import { useField } from 'react-final-form';
 import { useWords } from '../../hooks/useWords';
 import {
   isTimeTyped,
@@ -11,16 +11,15 @@ import {
   type TypedDay,
   type TypedTime,
 } from '../../utils/typedDate';
-import { Button, Choice, DateField, Dialog, FieldError, Row, Stack, Text, TextField } from '../ui';
+import { FormDialog } from '../device/FormDialog';
+import { Button, Choice, DateField, FieldError, Row, Stack, Text, TextField } from '../ui';
 
 const ROLES = [...ACTION_ROLES, 'other'] as const;
 
-export type DateEntry = Pick<DateFact, 'role' | 'date' | 'time'>;
-
 interface Values {
-  role?: DateFact['role'];
-  day: TypedDay;
-  time: TypedTime;
+  role?: DateEntry['role'];
+  day?: TypedDay;
+  time?: TypedTime;
 }
 
 interface Props {
@@ -28,47 +27,46 @@ interface Props {
   editing?: DateEntry;
   /** The part of the letter to copy from. */
   crop?: ReactNode;
-  onSave(entry: DateEntry): void;
+  onSave(entry: DateEntry): Promise<boolean>;
   onRemove?(): void;
   onClose(): void;
 }
 
 export function DateEditor({ editing, crop, onSave, onRemove, onClose }: Props) {
-  const { common, explanation } = useWords().words;
+  const { explanation } = useWords().words;
   const [initial] = useState<Values>({
     role: editing?.role,
     day: toTypedDay(editing?.date),
     time: toTypedTime(editing?.time),
   });
 
-  function save({ role, day, time }: Values) {
+  async function save({ role, day, time }: Values) {
     const date = readTypedDay(day);
-    if (role && date) onSave({ role, date, time: readTypedTime(time) });
+    return !!role && !!date && onSave({ role, date, time: readTypedTime(time) });
   }
 
   return (
-    <Dialog title={editing ? explanation.editDate : explanation.addDate} onClose={onClose}>
-      <Form<Values> initialValues={initial} onSubmit={save}>
-        {({ form }) => (
-          <Stack gap="xl">
-            <Stack gap="sm">
-              {crop}
-              <Text variant="small" color="muted">
-                {explanation.editor.monthFirst}
-              </Text>
-            </Stack>
-            <DateField name="day" />
-            <TimeField />
-            {!editing && <RoleField />}
-            <Stack gap="sm">
-              <Button label={common.save} onPress={() => void form.submit()} />
-              <Button label={common.cancel} variant="quiet" onPress={onClose} />
-              {onRemove && <Button label={explanation.removeDate} variant="danger" icon="delete" onPress={onRemove} />}
-            </Stack>
+    <FormDialog<Values>
+      title={editing ? explanation.editDate : explanation.addDate}
+      initialValues={initial}
+      onSave={save}
+      onClose={onClose}
+      footer={onRemove && <Button label={explanation.removeDate} variant="danger" icon="delete" onPress={onRemove} />}
+    >
+      {() => (
+        <Stack gap="xl">
+          <Stack gap="sm">
+            {crop}
+            <Text variant="small" color="muted">
+              {explanation.editor.monthFirst}
+            </Text>
           </Stack>
-        )}
-      </Form>
-    </Dialog>
+          <DateField name="day" />
+          <TimeField />
+          {!editing && <RoleField />}
+        </Stack>
+      )}
+    </FormDialog>
   );
 }
 

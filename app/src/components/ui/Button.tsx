@@ -11,6 +11,7 @@ const VARIANTS = {
   primary: { ink: 'onAction', fill: 'action', edge: 'action' },
   secondary: { ink: 'action', fill: 'card', edge: 'action' },
   quiet: { ink: 'action' },
+  attorney: { ink: 'onAction', fill: 'attorney', edge: 'attorney' },
   danger: { ink: 'danger', edge: 'danger' },
 } satisfies Record<string, Look>;
 const DISABLED: Look = { ink: 'muted', fill: 'hairline' };

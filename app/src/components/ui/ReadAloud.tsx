@@ -3,7 +3,13 @@ import { useWords } from '../../hooks/useWords';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export function ReadAloud({ passages }: { passages: string[] }) {
+export function ReadAloud({
+  passages,
+  variant = 'secondary',
+}: {
+  passages: string[];
+  variant?: 'secondary' | 'quiet';
+}) {
   const { speech } = useWords().words.common;
   const { state, start, stop } = useSpeech();
   const speaking = state === 'speaking';
@@ -11,7 +17,7 @@ export function ReadAloud({ passages }: { passages: string[] }) {
     <>
       <Button
         compact
-        variant="secondary"
+        variant={variant}
         icon={speaking ? 'stop' : 'speak'}
         label={speaking ? speech.stop : speech.start}
         onPress={speaking ? stop : () => void start(passages)}

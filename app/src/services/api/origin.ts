@@ -1,6 +1,6 @@
+import { isGovernmentHost } from '@notice/core';
 import { Platform } from 'react-native';
 
-const GOVERNMENT_HOST = /(^|\.)(gov|mil|fed\.us)(\.[a-z]{2})?\.?$/i;
 const DEVELOPMENT_HOST = /^(localhost|127\.0\.0\.1|10\.0\.2\.2)$/;
 
 /** The origin of an address that may be our backend: never a government's, and on phones never in the clear. */
@@ -8,9 +8,7 @@ export function allowedOrigin(address: string | undefined, allowPlainHttp: boole
   const [, origin, scheme, host = ''] =
     /^((https?):\/\/([a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d+)?)\/?$/i.exec(address ?? '') ?? [];
   const encrypted = scheme?.toLowerCase() === 'https';
-  return !GOVERNMENT_HOST.test(host) && (encrypted || allowPlainHttp || DEVELOPMENT_HOST.test(host))
-    ? origin
-    : undefined;
+  return !isGovernmentHost(host) && (encrypted || allowPlainHttp || DEVELOPMENT_HOST.test(host)) ? origin : undefined;
 }
 
 /** The web app talks to the server that it came from; a phone, to the one named when the app was built. */

@@ -1,0 +1,11 @@
+import { compose, type Facts } from '@notice/core';
+import { useMemo } from 'react';
+import { useToday } from './useStore';
+import { useWords } from './useWords';
+
+/** The facts in the language in use. Composed on the device, so a change of language needs no connection. */
+export function useExplanation(facts: Facts) {
+  const { core, language } = useWords();
+  const today = useToday();
+  return useMemo(() => compose(facts, core, { language, today }), [facts, core, language, today]);
+}
