@@ -7,6 +7,7 @@ export * from './services/secrets';
 export * from './services/words';
 export * from './utils/account';
 export * from './utils/calendar';
+export * from './utils/directory';
 export * from './utils/facts';
 export * from './utils/fill';
 export * from './utils/kinds';
