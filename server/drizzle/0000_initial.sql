@@ -25,6 +25,44 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "allowed_sources" (
+	"host" text PRIMARY KEY NOT NULL,
+	CONSTRAINT "allowed_sources_gov" CHECK ("allowed_sources"."host" ~ '^([a-z0-9-]+[.])+gov$')
+);
+--> statement-breakpoint
+CREATE TABLE "attorneys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"org_type" text,
+	"state" text NOT NULL,
+	"city" text,
+	"courts" text[] DEFAULT '{}' NOT NULL,
+	"languages" text[] DEFAULT '{}' NOT NULL,
+	"free_or_low_cost" boolean,
+	"phone" text,
+	"profile_url" text,
+	"source" text NOT NULL,
+	"as_of" date DEFAULT now() NOT NULL,
+	CONSTRAINT "attorneys_identity" UNIQUE NULLS NOT DISTINCT("state","name","city"),
+	CONSTRAINT "attorneys_state" CHECK ("attorneys"."state" ~ '^[A-Z]{2}$'),
+	CONSTRAINT "attorneys_org_type" CHECK ("attorneys"."org_type" in ('attorney', 'accredited_rep', 'nonprofit', 'referral'))
+);
+--> statement-breakpoint
+CREATE TABLE "rights_sections" (
+	"id" text NOT NULL,
+	"language" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"version" integer NOT NULL,
+	"revised_on" date DEFAULT now() NOT NULL,
+	"seeded_text" text,
+	CONSTRAINT "rights_sections_id_language_pk" PRIMARY KEY("id","language")
+);
+--> statement-breakpoint
+CREATE TABLE "seeded" (
+	"key" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
