@@ -1,20 +1,34 @@
-import { formatDay, formatTime, labelOfDate, titleOfFacts, type DateFact, type Day } from '@notice/core';
+import {
+  compose,
+  formatDay,
+  formatTime,
+  isolateLeftToRight,
+  isRightToLeft,
+  type DateFact,
+  type Day,
+} from '@notice/core';
 import { useMemo } from 'react';
 import type { NoticeDate } from '../utils/noticeDates';
 import type { Notice } from '../utils/records';
+import { useToday } from './useStore';
 import { useWords } from './useWords';
 
-/** The few words that a list shows of a notice, without composing its whole explanation. */
+/** The few words that a list shows of a notice. */
 export function useNoticeWords() {
-  const { words, core } = useWords();
+  const { words, core, language } = useWords();
+  const today = useToday();
   return useMemo(
     () => ({
-      titleOf: ({ facts }: Notice) => (facts ? titleOfFacts(facts, core) : words.device.notices.untitled),
-      labelOf: ({ notice, date }: NoticeDate) => (notice.facts ? labelOfDate(date, notice.facts, core) : ''),
-      dayText: (day: Day) => formatDay(day, core),
-      whenText: ({ date, time }: DateFact) =>
-        [formatDay(date, core), time && formatTime(time, core)].filter(Boolean).join('\n'),
+      titleOf: ({ facts }: Notice) => (facts ? core.kinds[facts.kind].title : words.device.notices.untitled),
+      labelOf: ({ notice: { facts }, date }: NoticeDate) =>
+        (facts && compose(facts, core, { language, today }).keyDates.find(({ id }) => id === date.id)?.label) ?? '',
+      dayText: (day: Day) => formatDay(day, core, { weekday: false }),
+      whenText({ date, time, zone }: DateFact) {
+        if (!time) return formatDay(date, core);
+        const clock = formatTime(time, zone);
+        return `${formatDay(date, core)}\n${isRightToLeft(language) ? isolateLeftToRight(clock) : clock}`;
+      },
     }),
-    [words, core],
+    [words, core, language, today],
   );
 }

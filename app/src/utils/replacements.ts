@@ -42,9 +42,9 @@ function replacementBy(later: Notice, { notice, date }: NoticeDate): Replacement
   const cancelled = facts.dates.filter(({ role }) => role === 'cancelled');
   // One agency's new appointment says nothing about another's. A court, though, takes over from whoever set a hearing.
   const sameSender = old.sender === facts.sender || date.role === 'hearing';
-  const replaces = cancelled.length
-    ? cancelled.some((other) => other.date === date.date)
-    : sameSender && (offered.length > 0 || !!CALLS_OFF[facts.kind]?.includes(date.role));
+  const callsOff = !cancelled.length && CALLS_OFF[facts.kind]?.includes(date.role);
+  const replaces =
+    cancelled.some((other) => other.date === date.date) || (sameSender && (offered.length > 0 || callsOff));
   return replaces ? [{ notice, date, later, newDate: offered[0] }] : [];
 }
 

@@ -38,6 +38,14 @@ test('Acceptance check 7: after the background, the lock screen hides everything
   expect(screen.getByText(NUMBER)).toBeTruthy();
 });
 
+test('locking closes a question that was open', async () => {
+  await renderApp(await withLock(), '/receipts');
+  await press('Delete');
+  expect(screen.getByText('Delete this number?')).toBeTruthy();
+  await moveApp('background', 'active');
+  expect(screen.queryByText('Delete this number?')).toBeNull();
+});
+
 test('the unlock prompt, which makes the app inactive, is shown once', async () => {
   const app = await withLock();
   await renderApp(app, '/receipts');

@@ -6,7 +6,12 @@ import type { AppThunk, RootState } from './types';
 // stays in memory, is shown as unsaved and is tried again.
 
 type Saved = AppThunk<Promise<boolean>>;
-type Fields<K extends SyncedKind> = Omit<RecordOf<K>, 'updatedAt' | 'owner' | 'unsynced'>;
+type Fields<K extends SyncedKind> = {
+  [Each in SyncedKind]: Omit<RecordOf<Each>, 'updatedAt' | 'owner' | 'unsynced'>;
+}[K];
+type Patch<Whole> = { [Field in keyof Whole]?: Readonly<Whole[Field]> };
+
+const entryOf = (kind: Kind, record: object) => ({ kind, record }) as Entry;
 
 /** Always later than the version before, so that a slow clock cannot lose an edit in a sync. */
 const stampAfter = (previous?: { updatedAt: number }) => Math.max(Date.now(), (previous?.updatedAt ?? 0) + 1);
@@ -26,7 +31,7 @@ export const writeRecords =
 
 /** Saves the only record of its kind, such as the settings. */
 export const saveSingle = <K extends Kind>(kind: K, fields: Omit<RecordOf<K>, 'id'>) =>
-  writeRecords({ put: [{ kind, record: { ...fields, id: ONLY } } as Entry] });
+  writeRecords({ put: [entryOf(kind, { ...fields, id: ONLY })] });
 
 /** Adds a record of the user's, or replaces the one with its id. */
 export const saveRecord =
@@ -35,15 +40,19 @@ export const saveRecord =
     const { tombstones, [kind]: table } = getState();
     const previous = table[fields.id] ?? tombstones[fields.id];
     const record = { ...fields, owner: previous?.owner, updatedAt: stampAfter(previous), unsynced: true };
-    return dispatch(writeRecords({ put: [{ kind, record } as Entry], drop: [{ kind: 'tombstones', id: fields.id }] }));
+    return dispatch(writeRecords({ put: [entryOf(kind, record)], drop: [{ kind: 'tombstones', id: fields.id }] }));
   };
 
 /** Does nothing to a record that has been deleted meanwhile. */
 export const changeRecord =
-  <K extends SyncedKind>(kind: K, id: string, change: (record: RecordOf<K>) => Partial<Fields<K>>): Saved =>
+  <K extends SyncedKind, const Change extends Patch<Fields<K>>>(
+    kind: K,
+    id: string,
+    change: (record: RecordOf<K>) => Change,
+  ): Saved =>
   async (dispatch, getState) => {
     const record = getState()[kind][id] as RecordOf<K> | undefined;
-    return !!record && dispatch(saveRecord(kind, { ...record, ...change(record) }));
+    return !!record && dispatch(saveRecord(kind, { ...record, ...change(record) } as Fields<K>));
   };
 
 /** A record, and those that cannot outlive it. */

@@ -1,11 +1,11 @@
-import { deleteDB, openDB, type IDBPDatabase } from 'idb';
+import { deleteDB, openDB, type DBSchema, type IDBPDatabase } from 'idb';
 import type { Bytes, Cipher, Disk, News, Platform } from './types';
 
 const DATABASE = 'vault';
 const KEY_NAME = 'key';
 const NONCE_LENGTH = 12;
 
-interface Schema {
+interface Schema extends DBSchema {
   items: { key: [folder: string, name: string]; value: Bytes };
   keys: { key: string; value: CryptoKey };
 }
