@@ -51,6 +51,9 @@
         outline: 3px solid var(--action) !important;
         outline-offset: 2px;
       }
+      main:focus-visible {
+        outline: none !important;
+      }
     </style>
   </head>
   <body>

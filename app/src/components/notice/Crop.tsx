@@ -1,4 +1,5 @@
 import { fill } from '@notice/core';
+import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { radius } from '../../utils/tokens';
@@ -10,11 +11,10 @@ export function Crop({ crop, page = 1 }: { crop?: string; page?: number }) {
   const { colors } = useTheme();
   if (!crop) return null;
   return (
-    <Picture
-      uri={crop}
-      label={fill(explanation.crop, { number: page })}
-      aspectRatio={5}
-      style={{ maxWidth: 440, maxHeight: 200, borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm }}
-    />
+    <View
+      style={{ maxWidth: 440, overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm }}
+    >
+      <Picture uri={crop} label={fill(explanation.crop, { number: page })} aspectRatio={5} style={{ maxHeight: 200 }} />
+    </View>
   );
 }

@@ -6,6 +6,7 @@ import { useNoticeActions } from '../../hooks/useNotice';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import type { Notice } from '../../utils/records';
+import { space } from '../../utils/tokens';
 import { ReminderNote } from '../device/ReminderNote';
 import { RetiredNote } from '../device/RetiredNote';
 import { Button, Callout, Card, Divider, Icon, Row, Stack, Text, Toggle } from '../ui';
@@ -97,7 +98,7 @@ function Check({ notice, facts, date, fact }: Props & { fact: DateFact }) {
   return (
     <Stack gap="sm">
       {asking && <Text variant="small">{explanation.matches}</Text>}
-      <Row wrap style={{ columnGap: 16, rowGap: 0 }}>
+      <Row wrap style={{ columnGap: space.lg, rowGap: 0 }}>
         {asking && (
           <Button compact icon="check" label={explanation.confirm} onPress={() => void confirmDate(date.id)} />
         )}
@@ -114,10 +115,7 @@ function Check({ notice, facts, date, fact }: Props & { fact: DateFact }) {
           editing={{ role: fact.role === 'expiry' ? 'expiry' : date.kind, date: date.date, time: date.time }}
           crop={<Crop crop={date.crop} page={date.page} />}
           onSave={(entry) => change(date.id, entry)}
-          onRemove={() => {
-            setEditing(false);
-            void remove(date.id);
-          }}
+          onRemove={() => void remove(date.id)}
           onClose={() => setEditing(false)}
         />
       )}

@@ -5,6 +5,7 @@ import { useExplanation } from '../../hooks/useExplanation';
 import { useWords } from '../../hooks/useWords';
 import type { Notice } from '../../utils/records';
 import { spokenExplanation } from '../../utils/spoken';
+import { space } from '../../utils/tokens';
 import { ReplacementQuestions } from '../device/ReplacementQuestions';
 import { Button, Callout, Card, List, OfficialLink, ReadAloud, Row, Section, Stack, Text } from '../ui';
 import { AddDate } from './AddDate';
@@ -40,7 +41,7 @@ export function Explained({ notice, facts, englishSwitch }: Props) {
       <Stack gap="sm">
         <Text variant="title">{explanation.title}</Text>
         {!!explanation.sender && <Text color="muted">{explanation.sender}</Text>}
-        <Row wrap style={{ columnGap: 20, rowGap: 0 }}>
+        <Row wrap style={{ columnGap: space.xl, rowGap: 0 }}>
           <ReadAloud passages={passages} variant="quiet" />
           {englishSwitch}
         </Row>

@@ -39,7 +39,7 @@ export function Warning({ notice, warning }: { notice: Notice; warning: NonNulla
             onPress={() => navigate('Pages', params)}
           />
         )}
-        {reasons.some((reason) => CURED_BY_NEW_PAGES.includes(reason)) && (
+        {!notice.sample && reasons.some((reason) => CURED_BY_NEW_PAGES.includes(reason)) && (
           <Button
             variant="secondary"
             icon="camera"

@@ -41,10 +41,12 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange(value: Value): void;
+  /** Lines the options up in columns. */
+  grid?: boolean;
 }
 
 /** One of a few options, all in view. For several at once, put Chips in a Row. */
-export function Choice<Value>({ label, options, value, onChange }: Props<Value>) {
+export function Choice<Value>({ label, options, value, onChange, grid }: Props<Value>) {
   return (
     <Stack gap="sm">
       <Text bold>{label}</Text>
@@ -56,6 +58,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            style={grid && styles.cell}
           />
         ))}
       </Row>
@@ -64,6 +67,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 }
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '47%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

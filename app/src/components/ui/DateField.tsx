@@ -22,6 +22,7 @@ export function DateField({ name }: { name: string }) {
   return (
     <Stack>
       <Choice
+        grid
         label={date.month}
         options={core.calendar.months.map((label, index) => ({ value: index + 1, label }))}
         value={month.value}

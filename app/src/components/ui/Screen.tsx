@@ -4,6 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, useGoBack } from '../../hooks/useAppNavigation';
+import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
 import { size, space } from '../../utils/tokens';
@@ -31,6 +32,7 @@ interface Props {
 /** The frame of every screen: back and language buttons, safe areas, and one readable column. */
 export function Screen({ title, intro, children, footer, leading, trailing, scroll = true, scrollRef }: Props) {
   const { colors } = useTheme();
+  const ref = useFocusOnArrival();
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const end = { paddingBottom: footer || !scroll ? space.lg : insets.bottom + space.xxl };
@@ -47,7 +49,7 @@ export function Screen({ title, intro, children, footer, leading, trailing, scro
   );
 
   return (
-    <Directed role="main" style={[styles.fill, safeArea, { backgroundColor: colors.page }]}>
+    <Directed ref={ref} role="main" tabIndex={-1} style={[styles.fill, safeArea, { backgroundColor: colors.page }]}>
       <Row style={[styles.column, styles.header]}>
         {leading ?? <BackButton />}
         {trailing ?? <LanguageButton />}

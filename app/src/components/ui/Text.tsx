@@ -1,4 +1,4 @@
-import { isRightToLeft, type Language } from '@notice/core';
+import { isolateLeftToRight, isRightToLeft, type Language } from '@notice/core';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTheme } from '../../hooks/useTheme';
@@ -18,8 +18,20 @@ interface Props extends TextProps {
 
 const LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 const RAMPS = { date: 'title1', title: 'title1', heading: 'title3', body: 'body', small: 'callout' } as const;
+/** After Arabic letters, groups of digits would be shown last to first. */
+const PHONE_NUMBER = /(?<![\w-])\d+(?:-\d+){2,}/g;
 
-export function Text({ variant = 'body', color = 'text', bold, center, level, language, style, ...rest }: Props) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  bold,
+  center,
+  level,
+  language,
+  style,
+  children,
+  ...rest
+}: Props) {
   const { colors } = useTheme();
   const chosen = useWords();
   const font = useTextStyle(variant, bold, language);
@@ -37,6 +49,8 @@ export function Text({ variant = 'body', color = 'text', bold, center, level, la
       dynamicTypeRamp={RAMPS[variant]}
       style={[font, look, { flexShrink: 1, maxWidth: '100%' }, style]}
       {...rest}
-    />
+    >
+      {dir === 'rtl' && typeof children === 'string' ? children.replace(PHONE_NUMBER, isolateLeftToRight) : children}
+    </NativeText>
   );
 }
