@@ -2,6 +2,7 @@ import { startAccount } from './account';
 import { explainNotice } from './api';
 import { sweepPlainCopies } from './capture';
 import { startChat } from './chat/queue';
+import { startContent } from './content';
 import { sweepHandedFiles } from './handover';
 import { startLock } from './lock';
 import { authenticator } from './lock/authenticator';
@@ -22,6 +23,7 @@ const JOBS: (() => AppThunk<unknown>)[] = [
   startReminders,
   startChat,
   startAccount,
+  startContent,
   startSession,
 ];
 
