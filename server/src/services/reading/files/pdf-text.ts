@@ -1,0 +1,113 @@
+import type { PDFiumPage } from '@hyzyla/pdfium';
+import { MARK } from '@notice/core';
+import type { Piece } from '../page/lines';
+
+/** PDFium's C functions. The library wraps none that give a character's place, so we call them as it does. */
+type Pdfium = Record<`_FPDF${string}`, (...values: number[]) => number> & {
+  HEAPU8: Uint8Array;
+  wasmExports: { malloc(size: number): number; free(pointer: number): void };
+};
+
+const INVISIBLE_TEXT = 3;
+const IMAGE_OBJECT = 3;
+const LINK_ANNOTATION = 2;
+/** An image over this share of the page is a scan, or may hold part of the letter. */
+const LARGE_IMAGE = 0.2;
+const MOST_CHARACTERS = 20_000;
+const GLYPHS: Record<string, string> = {
+  '□': MARK.empty,
+  '❑': MARK.empty,
+  '☑': MARK.ticked,
+  '⊠': MARK.ticked,
+  '■': MARK.unclear,
+  '\u0002': '-',
+  '\u00ad': '-',
+};
+
+/**
+ * The page's own text, if that is all there is to see. A scan's hidden text is often bad OCR, and the values of form
+ * fields are in no text layer: such pages are read from their pixels.
+ */
+export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefined {
+  const pdfium: Pdfium = page['module'];
+  const call = (name: string, ...values: number[]) => pdfium[`_FPDF${name}`]?.(...values) ?? 0;
+  const handle: number = page['pageIdx'];
+  const text: number = page['loadTextPage']();
+  const { originalWidth, originalHeight } = page.getOriginalSize();
+  const scratch = pdfium.wasmExports.malloc(16);
+  const floats = () => new Float32Array(pdfium.HEAPU8.buffer, scratch, 4);
+  const indexes = (count: number) => Array.from({ length: Math.max(0, count) }, (_, i) => i);
+
+  function showsMore(object: number): boolean {
+    if (call('PageObj_GetType', object) !== IMAGE_OBJECT)
+      return call('TextObj_GetTextRenderMode', object) === INVISIBLE_TEXT;
+    call('PageObj_GetBounds', object, scratch, scratch + 4, scratch + 8, scratch + 12);
+    const [left = 0, bottom = 0, right = 0, top = 0] = floats();
+    return (right - left) * (top - bottom) > LARGE_IMAGE * originalWidth * originalHeight;
+  }
+  /** A form object is a group of others; scanners often wrap their page in one. */
+  const withMembers = (object: number, depth = 0): number[] =>
+    depth > 4
+      ? []
+      : [
+          object,
+          ...indexes(call('FormObj_CountObjects', object)).flatMap((i) =>
+            withMembers(call('FormObj_GetObject', object, i), depth + 1),
+          ),
+        ];
+
+  function isFilledIn(index: number): boolean {
+    const annotation = call('Page_GetAnnot', handle, index);
+    const subtype = call('Annot_GetSubtype', annotation);
+    call('Page_CloseAnnot', annotation);
+    return subtype !== LINK_ANNOTATION;
+  }
+
+  try {
+    const count = call('Text_CountChars', text);
+    const objects = indexes(call('Page_CountObjects', handle)).flatMap((i) =>
+      withMembers(call('Page_GetObject', handle, i)),
+    );
+    if (count > MOST_CHARACTERS || call('Page_GetRotation', handle) !== 0) return undefined;
+    if (indexes(call('Page_GetAnnotCount', handle)).some(isFilledIn) || objects.some(showsMore)) return undefined;
+
+    call('_GetPageBoundingBox', handle, scratch);
+    const [pageLeft = 0, pageTop = 0] = floats();
+    const pieces: Piece[] = [];
+    let unmapped = 0;
+    for (const i of indexes(count)) {
+      const raw = String.fromCodePoint(call('Text_GetUnicode', text, i));
+      // PDFium invents spaces and line ends; the gaps below decide those.
+      if (/\s/.test(raw) && call('Text_IsGenerated', text, i)) continue;
+      if (call('Text_HasUnicodeMapError', text, i) || Math.sin(call('Text_GetCharAngle', text, i) / 2) > 0.5)
+        unmapped++;
+      call('Text_GetLooseCharBox', text, i, scratch);
+      const [left = 0, top = 0, right = 0, bottom = 0] = floats();
+      const box = {
+        left: (left - pageLeft) * scale,
+        right: (right - pageLeft) * scale,
+        middle: (pageTop - (top + bottom) / 2) * scale,
+        height: (top - bottom) * scale,
+      };
+      addCharacter(pieces, GLYPHS[raw] ?? raw.normalize('NFKC'), box);
+    }
+    // Text with no known letters, set sideways, or drawn as outlines is there only for the eye.
+    return unmapped > count / 10 || (count < 30 && objects.length > 0) ? undefined : pieces;
+  } finally {
+    pdfium.wasmExports.free(scratch);
+  }
+}
+
+function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>) {
+  const piece = pieces.at(-1);
+  const gap = piece ? (box.left - piece.right) / piece.height : Infinity;
+  const continues = piece && Math.abs(piece.middle - box.middle) < 0.4 * piece.height && gap > -1.5 && gap < 0.9;
+  const glyph = { text, confidence: 1, x: (box.left + box.right) / 2 };
+  if (/\s/.test(text)) {
+    if (continues) piece.glyphs.push({ ...glyph, text: ' ' });
+  } else if (continues) {
+    if (gap > 0.14) piece.glyphs.push({ text: ' ', confidence: 1, x: (piece.right + box.left) / 2 });
+    piece.glyphs.push(glyph);
+    piece.right = Math.max(piece.right, box.right);
+  } else if (box.height > 0 && box.right > box.left) pieces.push({ ...box, glyphs: [glyph] });
+}

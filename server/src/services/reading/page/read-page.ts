@@ -1,0 +1,114 @@
+import type { PageReading } from '@notice/core';
+import type { OpenedPage } from '../files/types';
+import type { Grey } from '../pixels';
+import type { Pool } from '../pool';
+import type { CheckBox } from './check-boxes';
+import { type Curve, endOf, lengthOf, pointAlong, startOf } from './curves';
+import { findLines } from './find-lines';
+import { alreadyFlat, flatten, type Flattening } from './flatten';
+import { pageOf, type Piece } from './lines';
+import type { Character } from './recognise';
+
+/** A page that was read, with what is needed to look at it again. */
+export interface ReadPage {
+  reading: PageReading;
+  image: Grey;
+  flat: Flattening;
+  curves: Curve[];
+}
+
+/** Many small tasks keep every worker busy to the end; each has a small cost of its own. */
+const TASKS_A_WORKER = 6;
+/** A dense page has about 300 lines. Far more is a pattern, not a letter. */
+const MOST_LINES = 1500;
+
+export const readPage = (pool: Pool, page: OpenedPage) =>
+  'pieces' in page ? fromText(pool, page.image, page.pieces) : fromPixels(pool, page.image, page.small);
+
+async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadPage> {
+  const flat = alreadyFlat(image);
+  // Boxes that are drawn, and not typed, are in no text layer.
+  const curves = pieces.map(({ left, right, middle, height }) => ({
+    points: [left, right].map((x) => ({ x, y: middle })),
+    height,
+  }));
+  const boxes = await inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 1);
+  const hasLetterAt = (x: number, y: number, side: number) =>
+    pieces.some(
+      ({ glyphs, middle, height }) =>
+        Math.abs(middle - y) < height / 2 &&
+        glyphs.some((glyph) => /[^\sxX☐☒]/.test(glyph.text) && Math.abs(glyph.x - x) < side / 2),
+    );
+  const drawn = placed(curves, boxes, flat).filter(({ x, y, side }) => !hasLetterAt(x, y, side));
+  return {
+    image,
+    flat,
+    curves,
+    reading: pageOf(pieces, drawn, { width: flat.width, height: flat.height, source: 'text' }),
+  };
+}
+
+async function fromPixels(pool: Pool, image: Grey, small: Grey): Promise<ReadPage> {
+  const curves = (await findLines(pool, image, small)).sort((a, b) => lengthOf(b) - lengthOf(a)).slice(0, MOST_LINES);
+  const [characters, boxes] = await Promise.all([
+    inBatches(
+      pool,
+      curves,
+      (batch) =>
+        pool.run(
+          'read',
+          image,
+          batch.map((curve) => ({ curve })),
+        ),
+      TASKS_A_WORKER,
+    ),
+    inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 2),
+  ]);
+  const flat = flatten(curves, image);
+  const pieces = curves.map((curve, i) => pieceOf(curve, characters[i] ?? [], flat));
+  return {
+    image,
+    flat,
+    curves,
+    reading: pageOf(pieces, placed(curves, boxes, flat), { width: flat.width, height: flat.height, source: 'image' }),
+  };
+}
+
+/** One result for each curve, worked out in batches of about equal effort. */
+async function inBatches<Result>(
+  pool: Pool,
+  curves: Curve[],
+  work: (batch: Curve[]) => Promise<Result[]>,
+  tasksAWorker: number,
+) {
+  const effortOf = (curve: Curve) => lengthOf(curve) / curve.height + 2;
+  const share = curves.reduce((sum, curve) => sum + effortOf(curve), 0) / (pool.size * tasksAWorker);
+  const batches: Curve[][] = [];
+  let effort = Infinity;
+  for (const curve of curves) {
+    if (effort >= share) {
+      batches.push([]);
+      effort = 0;
+    }
+    batches.at(-1)?.push(curve);
+    effort += effortOf(curve);
+  }
+  return (await Promise.all(batches.map(work))).flat();
+}
+
+function pieceOf(curve: Curve, characters: Character[], flat: Flattening): Piece {
+  const [start, end] = [flat.toFlat(startOf(curve)), flat.toFlat(endOf(curve))];
+  const xAt = (along: number) => start.x + ((end.x - start.x) * along) / lengthOf(curve);
+  return {
+    glyphs: characters.map(({ text, confidence, along }) => ({ text, confidence, x: xAt(along) })),
+    left: start.x,
+    right: end.x,
+    middle: curve.points.reduce((sum, point) => sum + flat.toFlat(point).y, 0) / curve.points.length,
+    height: curve.height,
+  };
+}
+
+const placed = (curves: Curve[], boxes: CheckBox[][], flat: Flattening) =>
+  curves.flatMap((curve, i) =>
+    (boxes[i] ?? []).map(({ mark, along, side }) => ({ mark, side, ...flat.toFlat(pointAlong(curve, along)) })),
+  );

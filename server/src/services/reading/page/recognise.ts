@@ -1,0 +1,45 @@
+import type { Models } from '../model/sessions';
+import type { Grey } from '../pixels';
+import { COLUMNS_A_STEP, type Cut, stripOf } from './strip';
+
+export interface Character {
+  text: string;
+  confidence: number;
+  /** Its centre's distance along the line. */
+  along: number;
+}
+
+/** The model was trained mostly on Chinese and is shy of spaces: this faint a sign of one is enough. */
+const SIGN_OF_A_SPACE = 0.015;
+
+export async function recognise({ recognise: model, characters }: Models, image: Grey, cut: Cut): Promise<Character[]> {
+  const strip = stripOf(image, cut);
+  const scores = await model(strip);
+  const space = characters.length - 1;
+  const found: Character[] = [];
+  let previous = 0;
+  let spaceScore = 0;
+  for (let step = 0; step * characters.length < scores.length; step++) {
+    const row = scores.subarray(step * characters.length, (step + 1) * characters.length);
+    let best = 0;
+    for (let i = 1; i < row.length; i++) if ((row[i] ?? 0) > (row[best] ?? 0)) best = i;
+    const confidence = row[best] ?? 0;
+    const along = strip.alongAt((step + 0.5) * COLUMNS_A_STEP);
+    const last = found.at(-1);
+    spaceScore = Math.max(spaceScore, row[space] ?? 0);
+    if (best !== 0 && best !== space) {
+      // A character lasts for several steps; only a pause or another character ends it.
+      if (best === previous && last) last.confidence = Math.max(last.confidence, confidence);
+      else {
+        if (last && spaceScore > SIGN_OF_A_SPACE)
+          found.push({ text: ' ', confidence: 1, along: (last.along + along) / 2 });
+        found.push({ text: characters[best] ?? '', confidence, along });
+      }
+      spaceScore = 0;
+    }
+    previous = best;
+  }
+  return found;
+}
+
+export const textOf = (characters: Character[]) => characters.map(({ text }) => text).join('');

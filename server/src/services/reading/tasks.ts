@@ -1,0 +1,39 @@
+// What a worker thread can do. Everything that takes more than a moment is here, so the server's own thread stays free.
+import { Piscina } from 'piscina';
+import { ReadingError } from './errors';
+import { inspectFile, openPage } from './files';
+import { loadPdfium } from './files/pdf';
+import { openModels } from './model/sessions';
+import { checkBoxesOn } from './page/check-boxes';
+import { type Curve, shapesIn } from './page/curves';
+import { detectBand, type View } from './page/detect';
+import { recognise } from './page/recognise';
+import type { Cut } from './page/strip';
+import type { Grey } from './pixels';
+
+const [models] = await Promise.all([openModels(Piscina.workerData), loadPdfium()]);
+
+const TASKS = {
+  inspect: inspectFile,
+  open: openPage,
+  detect: (image: Grey, view: View, from: number, to: number) => detectBand(models.detect, image, view, from, to),
+  shapes: shapesIn,
+  checkBoxes: (image: Grey, curves: Curve[]) => curves.map((curve) => checkBoxesOn(image, curve)),
+  async read(image: Grey, cuts: Cut[]) {
+    const lines = [];
+    for (const cut of cuts) lines.push(await recognise(models, image, cut));
+    return lines;
+  },
+};
+
+export type Tasks = typeof TASKS;
+
+/** An error loses its class on the way back from a thread, so a refusal travels as a value. */
+export default async function work({ name, args }: { name: keyof Tasks; args: never[] }) {
+  try {
+    return { result: await (TASKS[name] as (...values: never[]) => unknown)(...args) };
+  } catch (error) {
+    if (error instanceof ReadingError) return { refusal: error.code };
+    throw error;
+  }
+}
