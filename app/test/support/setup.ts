@@ -5,3 +5,4 @@ jest.mock('expo-file-system', () => require('./files'));
 jest.mock('expo-secure-store', () => require('./keychain'));
 jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-linking', () => ({ createURL: (path) => `notice-explainer://${path}` }));
+jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');

@@ -16,10 +16,10 @@ export const recordsLoaded = createAction<Tables>('records/loaded');
 export function applyChanges<K extends Kind>(table: Table<K>, kind: K, { put = [], drop = [] }: Changes): Table<K> {
   const ours = (item: { kind: Kind }) => item.kind === kind;
   if (!put.some(ours) && !drop.some(ours)) return table;
-  const changed: Record<string, unknown> = { ...table };
-  for (const { id } of drop.filter(ours)) delete changed[id];
-  for (const { record } of put.filter(ours)) changed[record.id] = record;
-  return changed as Table<K>;
+  const changed = new Map<string, unknown>(Object.entries(table));
+  for (const { id } of drop.filter(ours)) changed.delete(id);
+  for (const { record } of put.filter(ours)) changed.set(record.id, record);
+  return Object.fromEntries(changed) as Table<K>;
 }
 
 export const tablesOf = (put: Entry[]) =>
