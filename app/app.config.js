@@ -45,6 +45,7 @@ module.exports = {
   plugins: [
     // First in the list runs last, after the plugins whose additions it takes out.
     './plugins/withNoPush',
+    './plugins/voice/index.js',
     'expo-secure-store',
     'expo-local-authentication',
     ['expo-image-picker', { microphonePermission: false }],

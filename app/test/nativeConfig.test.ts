@@ -66,3 +66,30 @@ describe('iOS', () => {
     expect(generated('ios', 'Expo.plist')).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
   });
 });
+
+describe('The voice shortcut', () => {
+  const LINK = 'notice-explainer://rights';
+  const languages = readdirSync(join(APP, 'locales'), { withFileTypes: true }).filter((entry) => entry.isDirectory());
+
+  test('Acceptance check 12: Siri and Assistant open the address of the rights guide', () => {
+    expect(generated('ios', 'OpenRightsIntent.swift')).toContain(`URL(string: "${LINK}")`);
+    expect(generated('ios', 'OpenRightsIntent.swift')).toContain('"Show my rights in \\(.applicationName)"');
+    expect(generated('ios', 'project.pbxproj')).toContain('OpenRightsIntent.swift in Sources');
+    expect(generated('ios', 'project.pbxproj')).toContain('AppShortcuts.strings in Resources');
+    expect(generated('ios', 'Info.plist')).toContain('<string>notice-explainer</string>');
+    expect(generated('android', 'shortcuts.xml')).toContain(`android:data="${LINK}"`);
+    expect(generated('android', 'shortcuts.xml')).toContain('actions.intent.OPEN_APP_FEATURE');
+    expect(generated('android', join('main', 'AndroidManifest.xml'))).toContain('@xml/shortcuts');
+  });
+
+  test.each(languages.map(({ name }) => name))('has its name and the permission prompts in %s', (language) => {
+    const { permissions, voice } = JSON.parse(readFileSync(join(APP, 'locales', language, 'native.json'), 'utf8'));
+    const folder = `${{ zh: 'zh-Hans', pt: 'pt-BR' }[language] ?? language}.lproj`;
+    const values = language === 'en' ? 'values' : `values-${language}`;
+    for (const prompt of Object.values(permissions))
+      expect(generated('ios', join(folder, 'InfoPlist.strings'))).toContain(prompt);
+    expect(generated('ios', join(folder, 'Localizable.strings'))).toContain(voice.title);
+    expect(generated('android', join(values, 'voice.xml'))).toContain(voice.title.replaceAll("'", "\\'"));
+    if (language === 'en') expect(generated('ios', 'Info.plist')).toContain(permissions.camera);
+  });
+});

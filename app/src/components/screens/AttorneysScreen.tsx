@@ -25,7 +25,7 @@ export function AttorneysScreen() {
           <Button compact variant="secondary" label={words.common.tryAgain} onPress={retry} />
         </Callout>
       )}
-      {!!filters.state && !entries && !unreachable && <Spinner label={words.common.findHelp} />}
+      {!!filters.state && !entries && !unreachable && <Spinner />}
       {entries && (
         <Stack>
           <Callout message={entries.length > 0 ? directory.callFirst : directory.none} />
