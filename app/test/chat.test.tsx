@@ -29,7 +29,7 @@ async function withLetter() {
   const app = await startTestApp({
     explainNotice: async () => ({ ok: true, value: { facts: hearing('2027-06-01') } }),
   });
-  await app.run(addNotice([page()]));
+  await app.run(addNotice({ pages: [page()] }));
   const [id] = Object.keys(app.state().notices);
   return { app, id, open: () => renderApp(app, `/letters/${id}/questions`) };
 }

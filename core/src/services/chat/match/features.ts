@@ -24,6 +24,9 @@ const CONCEPT_PATTERNS = CONCEPTS.map(({ name, words }) => {
   return { name: `#${name}`, pattern: new RegExp(` ${ARABIC_PREFIXES}(?:${choices.join('|')})`) };
 });
 
+/** The concept of a question that names nothing to do with a case. */
+export const EVERYDAY_ONLY = '#everyday';
+
 /** Concepts that a question about anything at all can hold. */
 const EVERYDAY = new Set(
   ['already', 'check', 'future', 'howLong', 'if', 'money', 'pastime', 'should', 'think', 'when', 'where', 'write'].map(
@@ -48,7 +51,7 @@ export function featuresOf(question: string): Features {
   ]);
   const line = ` ${words.join(' ')} `;
   const found = CONCEPT_PATTERNS.filter(({ pattern }) => pattern.test(line)).map(({ name }) => name);
-  if (found.every((name) => EVERYDAY.has(name))) found.push('#everyday');
+  if (found.every((name) => EVERYDAY.has(name))) found.push(EVERYDAY_ONLY);
   const pairs = found.flatMap((first, index) => found.slice(index + 1).map((second) => first + second));
   return { spelling: unique(spelling), concepts: [...found, ...pairs] };
 }

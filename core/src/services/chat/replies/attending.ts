@@ -92,9 +92,11 @@ export const ATTENDING = {
   reschedule: (letter) => ({ parts: [...howToReschedule(letter), ...keyDate(letter)], links: [letter.contact] }),
   interpreter: (letter) => ({ parts: [interpreterRule(letter), letter.say.interpreter.papers] }),
   family: ({ office, say }) => ({ parts: [say.family[office === 'court' ? 'court' : 'other'], say.family.guests] }),
-  expect({ facts, say, explanation }) {
+  expect(letter) {
+    const { facts, say, explanation } = letter;
     const event = WHAT_HAPPENS[facts.kind];
-    return { parts: event ? [say.expect[event], say.expect.arrive] : [explanation.summary, ...explanation.nextSteps] };
+    const parts = event ? [say.expect[event], say.expect.arrive] : [explanation.summary, ...explanation.nextSteps];
+    return { parts: [...parts, ...keyDate(letter)] };
   },
   arrive: (letter) => ({ parts: [letter.say.expect.arrive, ...keyDate(letter)], links: [letter.contact] }),
 } satisfies Replies;

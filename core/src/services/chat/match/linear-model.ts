@@ -1,15 +1,14 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the library has no types, and other workspaces compile this file
 /// <reference path="./nlpjs-neural.d.ts" />
 import { NeuralNetwork } from '@nlpjs/neural';
-import type { ReplyKind } from '../../../utils/questions';
 import type { Features } from './features';
 
 const CONCEPT_WEIGHT = 0.4;
 const PAIR_WEIGHT = 0.2;
 const GOLDEN_RATIO = 0.618034;
 
-/** Learns which features tell the kinds of reply apart. Returns a function that scores each kind for a question. */
-export function trainKindModel(examples: { features: Features; kind: ReplyKind }[]) {
+/** Learns which features tell the labels apart. Returns a function that scores each label for a question. */
+export function trainModel<Label extends string>(examples: { features: Features; label: Label }[]) {
   const counts = new Map<string, number>();
   for (const { features } of examples) {
     for (const feature of features.spelling) counts.set(feature, (counts.get(feature) ?? 0) + 1);
@@ -27,14 +26,14 @@ export function trainKindModel(examples: { features: Features; kind: ReplyKind }
 
   // The files list examples topic by topic. Learning needs them mixed, and in the same order at every start.
   const mixed = examples
-    .map(({ features, kind }, index) => ({
+    .map(({ features, label }, index) => ({
       input: vectorOf(features),
-      output: { [kind]: 1 },
+      output: { [label]: 1 },
       place: (index * GOLDEN_RATIO) % 1,
     }))
     .sort((a, b) => a.place - b.place);
-  const network = new NeuralNetwork({ iterations: 6, learningRate: 0.1, momentum: 0, alpha: 1 });
+  const network = new NeuralNetwork({ iterations: 6, learningRate: 0.07, momentum: 0, alpha: 1 });
   network.train(mixed);
 
-  return (features: Features): Partial<Record<ReplyKind, number>> => network.run(vectorOf(features));
+  return (features: Features) => network.run(vectorOf(features)) as Partial<Record<Label, number>>;
 }
