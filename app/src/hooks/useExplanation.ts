@@ -1,5 +1,6 @@
 import { compose, type Facts } from '@notice/core';
 import { useMemo } from 'react';
+import { useAllowList } from './useAllowList';
 import { useToday } from './useStore';
 import { useWords } from './useWords';
 
@@ -7,5 +8,6 @@ import { useWords } from './useWords';
 export function useExplanation(facts: Facts) {
   const { core, language } = useWords();
   const today = useToday();
-  return useMemo(() => compose(facts, core, { language, today }), [facts, core, language, today]);
+  const allowList = useAllowList();
+  return useMemo(() => compose(facts, core, { language, today, allowList }), [facts, core, language, today, allowList]);
 }

@@ -1,5 +1,6 @@
 import { fill, hostOf, isOfficialUrl } from '@notice/core';
 import { openOfficialUrl } from '../services/links';
+import { useAllowList } from './useAllowList';
 import { useConfirm } from './useConfirm';
 import { useToast } from './useToast';
 import { useWords } from './useWords';
@@ -9,7 +10,8 @@ export function useOfficialLink(url: string) {
   const { link } = useWords().words.common;
   const confirm = useConfirm();
   const toast = useToast();
-  if (!isOfficialUrl(url)) return undefined;
+  const allowList = useAllowList();
+  if (!isOfficialUrl(url, allowList)) return undefined;
 
   const domain = hostOf(url)?.replace(/^www\./, '') ?? '';
   async function open() {
@@ -18,7 +20,7 @@ export function useOfficialLink(url: string) {
       message: fill(link.explanation, { domain }),
       confirmLabel: fill(link.open, { domain }),
     });
-    if (agreed) await openOfficialUrl(url).catch(() => toast(link.failed));
+    if (agreed) await openOfficialUrl(url, allowList).catch(() => toast(link.failed));
   }
   return { domain, open };
 }

@@ -5,7 +5,14 @@ import type { Notice } from '../utils/records';
 import { useWords } from './useWords';
 
 /** The server's reasons that new pages can put right. */
-const PAGE_PROBLEMS: Record<string, PageProblem> = {};
+const PAGE_PROBLEMS: Record<string, PageProblem> = {
+  'empty-file': 'empty',
+  'damaged-file': 'damaged',
+  'unsupported-file': 'unsupported',
+  'password-protected': 'locked',
+  'too-large': 'tooLarge',
+  'too-many-pages': 'tooManyPages',
+};
 
 /** Why the server refused a notice's pages, if it did. */
 export function useRefusal(notice: Notice | undefined): Rejection | undefined {

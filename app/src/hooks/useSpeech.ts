@@ -1,11 +1,13 @@
+import type { Language } from '@notice/core';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { findVoice, speak, stopSpeaking } from '../services/speech';
 import { useWords } from './useWords';
 
-/** Reads aloud in the language in use. Leaving the screen, locking it or changing language stops the voice. */
-export function useSpeech() {
-  const { language } = useWords();
+/** Reads aloud in the language in use, unless told another. Leaving the screen, locking it or changing language stops the voice. */
+export function useSpeech(spoken?: Language) {
+  const chosen = useWords().language;
+  const language = spoken ?? chosen;
   const [state, setState] = useState<'silent' | 'speaking' | 'no-voice'>('silent');
   const turn = useRef(0);
 
@@ -14,8 +16,8 @@ export function useSpeech() {
     stopSpeaking();
     setState('silent');
   }, []);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- a new language must run the clean-up too
-  useFocusEffect(useCallback(() => stop, [stop, language]));
+  useFocusEffect(useCallback(() => stop, [stop]));
+  useEffect(() => stop, [stop, language]);
 
   async function start(passages: string[]) {
     const mine = ++turn.current;

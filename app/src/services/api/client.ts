@@ -3,22 +3,20 @@ import { throughDoor, type Limits } from './door';
 import { ApiFailure, type Result } from './problem';
 import type { paths } from './schema';
 
-/** Request objects need a whole address. Only its path is used: the door supplies the origin. */
-const BASE_URL = 'https://backend.invalid';
-
 /** A typed JSON call: `call((api) => api.GET('/health'))`. */
 export function call<Data>(
   request: (api: Client<paths>) => Promise<{ data?: Data }>,
   limits?: Limits,
 ): Promise<Result<Data>> {
-  return throughDoor(async ({ send }) => {
+  return throughDoor(async ({ origin, send }) => {
     const api = createClient<paths>({
-      baseUrl: BASE_URL,
+      baseUrl: origin,
       async fetch(outgoing) {
-        if (!outgoing.url.startsWith(`${BASE_URL}/`)) throw new ApiFailure('misconfigured');
+        const { href, origin: wanted } = new URL(outgoing.url);
+        if (wanted !== new URL(origin).origin) throw new ApiFailure('misconfigured');
         return send({
           method: outgoing.method,
-          path: outgoing.url.slice(BASE_URL.length),
+          path: href.slice(wanted.length),
           headers: Object.fromEntries(outgoing.headers),
           body: (await outgoing.text()) || undefined,
         });

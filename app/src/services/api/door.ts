@@ -20,6 +20,7 @@ export interface Outgoing {
 }
 
 interface Door {
+  origin: string;
   /** Resolves only to a successful response. */
   send(request: Outgoing): Promise<Response>;
   /** Starts the timeout again, for a reply that is still arriving. */
@@ -34,9 +35,8 @@ export function setTokenSupplier(supplier: TokenSupplier) {
   supplyToken = supplier;
 }
 
-async function send({ method, path, headers, body }: Outgoing, signal: AbortSignal): Promise<Response> {
-  const origin = backendOrigin();
-  if (!origin || !path.startsWith('/')) throw new ApiFailure('misconfigured');
+async function send(origin: string, { method, path, headers, body }: Outgoing, signal: AbortSignal): Promise<Response> {
+  if (!path.startsWith('/')) throw new ApiFailure('misconfigured');
   const token = await supplyToken();
   const response = await fetch(origin + path, {
     method,
@@ -56,6 +56,9 @@ export async function throughDoor<Value>(
   exchange: (door: Door) => Promise<Value>,
   { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: Limits = {},
 ): Promise<Result<Value>> {
+  const origin = backendOrigin();
+  if (!origin) return { ok: false, problem: new ApiFailure('misconfigured').problem };
+
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer = setTimeout(abort, timeoutMs);
@@ -67,7 +70,10 @@ export async function throughDoor<Value>(
   signal?.addEventListener('abort', abort);
 
   try {
-    return { ok: true, value: await exchange({ send: (request) => send(request, controller.signal), keepAlive }) };
+    return {
+      ok: true,
+      value: await exchange({ origin, send: (request) => send(origin, request, controller.signal), keepAlive }),
+    };
   } catch (error) {
     if (error instanceof ApiFailure) return { ok: false, problem: error.problem };
     const interruption = signal?.aborted ? 'cancelled' : controller.signal.aborted ? 'timeout' : 'offline';

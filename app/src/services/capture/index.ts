@@ -2,7 +2,6 @@ import {
   BYTES_PER_MEGABYTE,
   formatOf,
   JPEG,
-  MAX_PAGES,
   MAX_PDF_MEGABYTES,
   MAX_PHOTO_MEGABYTES,
   PDF,
