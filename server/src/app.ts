@@ -5,16 +5,28 @@ import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fast
 import { answerErrors } from './hooks/errors';
 import { protectPrivacy } from './hooks/privacy';
 import type { Services } from './services';
+import { attorneyRoutes } from './services/attorneys/routes';
 import { authRoutes } from './services/auth/routes';
 import { billingRoutes } from './services/billing/routes';
 import { chatRoutes } from './services/chat/routes';
+import { contentRoutes } from './services/content/routes';
 import { explainRoutes } from './services/explain/routes';
 import { healthRoutes } from './services/health/routes';
 import { mediaRoutes } from './services/media/routes';
 import { syncRoutes } from './services/sync/routes';
 import { serveWebApp } from './services/web/routes';
 
-const ROUTES = [healthRoutes, explainRoutes, chatRoutes, authRoutes, billingRoutes, syncRoutes, mediaRoutes];
+const ROUTES = [
+  healthRoutes,
+  explainRoutes,
+  chatRoutes,
+  authRoutes,
+  billingRoutes,
+  syncRoutes,
+  mediaRoutes,
+  attorneyRoutes,
+  contentRoutes,
+];
 
 /** Long enough for ten photos over a slow connection. */
 const UPLOAD_TIMEOUT_MS = 10 * 60_000;

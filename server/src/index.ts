@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { buildApp } from './app';
 import { traceOf } from './hooks/errors';
 import { createServices } from './services';
+import { seedContent } from './services/content/seed';
 import { openDatabase } from './services/db';
 import { loadKeys } from './services/db/keys';
 import type { Reader } from './services/reading';
@@ -24,6 +25,7 @@ export async function startServer(settings: Settings, startReader: () => Reader 
     const keys = await loadKeys(database.db, settings);
     const reader = await startReader();
     stops.push(() => reader.close());
+    await seedContent(db);
     const services = await createServices({ settings, db: database.db, keys, reader });
     const app = await buildApp(services);
     stops.push(

@@ -113,8 +113,8 @@ const accountSchema = single.extend({
 const syncSchema = z.object({
   id: idSchema,
   cursor: z.int().min(0),
-  /** The pages that the server is known to hold. */
-  storedPageIds: z.array(idSchema),
+  /** The pages that the server is known to hold, each as `noticeId/order/pageId`. */
+  storedPages: z.array(z.string()),
 });
 
 export const RECORD_SCHEMAS = {

@@ -1,6 +1,7 @@
 import { SYNCED_KINDS, type Entry, type RecordOf, type SyncedKind } from '../../utils/records';
 import { withDependents, writeRecords } from '../store/records';
 import type { AppThunk, RootState } from '../store/types';
+import type { PagePlace } from './types';
 
 export type Synced = Entry<SyncedKind>;
 export type Change = Synced | Entry<'tombstones'>;
@@ -45,8 +46,10 @@ export const unsentDeletions = (state: RootState, owner: string): Change[] =>
 export const unsentRecords = (state: RootState, owner: string): Change[] =>
   recordsOf(state, owner).filter((entry) => entry.record.unsynced && isReady(entry));
 
+export const pageName = ({ noticeId, order, pageId }: PagePlace) => `${noticeId}/${order}/${pageId}`;
+
 export const progressOf = (state: RootState, owner: string): RecordOf<'sync'> =>
-  state.sync[owner] ?? { id: owner, cursor: 0, storedPageIds: [] };
+  state.sync[owner] ?? { id: owner, cursor: 0, storedPages: [] };
 
 export const saveProgress =
   (owner: string, news: Partial<RecordOf<'sync'>>): AppThunk<Promise<boolean>> =>
@@ -57,11 +60,12 @@ export const saveProgress =
 export const removeSynced =
   (owner: string): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { vault }) => {
-    const stored = new Set(progressOf(getState(), owner).storedPageIds);
+    const stored = new Set(progressOf(getState(), owner).storedPages);
     const onlyHere = new Set<string>();
     for (const { id, pages } of Object.values(getState().notices)) {
       const files = await vault.fileIds(id);
-      if (pages.some((page) => files.includes(page.id) && !stored.has(page.id))) onlyHere.add(id);
+      const places = pages.map((page, index) => ({ noticeId: id, order: index + 1, pageId: page.id }));
+      if (places.some((place) => files.includes(place.pageId) && !stored.has(pageName(place)))) onlyHere.add(id);
     }
     const state = getState();
     const drop = recordsOf(state, owner)

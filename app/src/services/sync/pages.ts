@@ -2,10 +2,8 @@ import type { Notice } from '../../utils/records';
 import type { Problem } from '../api';
 import { readPage } from '../store/noticeFiles';
 import type { AppThunk } from '../store/types';
-import { saveProgress } from './owners';
+import { pageName, saveProgress } from './owners';
 import type { Link, PagePlace } from './types';
-
-const nameOf = ({ noticeId, order, pageId }: PagePlace) => `${noticeId}/${order}/${pageId}`;
 
 /** A refusal that concerns one page must not hold back the others. */
 const stopsAll = ({ kind, code }: Problem) => kind !== 'refused' || code === 'account-full';
@@ -27,17 +25,16 @@ export const syncPages =
     const { remote, owner, mayAdd } = link;
     const listing = await remote.listPages();
     if (!listing.ok) return listing.problem;
-    const listed = new Set(listing.value.pages.map(nameOf));
-    const storedPageIds = listing.value.pages.map(({ pageId }) => pageId);
+    const listed = new Set(listing.value.pages.map(pageName));
 
     async function transfer(notice: Notice, page: Notice['pages'][number], order: number, isHere: boolean) {
       const place = { noticeId: notice.id, order, pageId: page.id };
-      if (listed.has(nameOf(place))) return isHere ? undefined : dispatch(fetchPage(link, place));
+      if (listed.has(pageName(place))) return isHere ? undefined : dispatch(fetchPage(link, place));
       const file = isHere && mayAdd && (await dispatch(readPage(notice.id, page)));
       if (!file) return undefined;
       const reply = await remote.upload(place, file, notice.facts?.hasAccessCode ?? true);
       if (!reply.ok) return reply.problem;
-      storedPageIds.push(page.id);
+      listed.add(pageName(place));
       return undefined;
     }
 
@@ -55,6 +52,6 @@ export const syncPages =
     }
 
     const problem = await transferAll();
-    await dispatch(saveProgress(owner, { storedPageIds }));
+    await dispatch(saveProgress(owner, { storedPages: [...listed] }));
     return problem;
   };

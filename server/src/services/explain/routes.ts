@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@notice/core';
+import { explanationSchema, factsSchema, LANGUAGES } from '@notice/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -8,15 +8,23 @@ import { ApiError } from '../../utils/errors';
 import { openEventStream } from '../../utils/event-stream';
 import { readForm } from '../../utils/uploads';
 import { RULES } from '../limits/rules';
-import { explain, type Watcher } from './index';
+import { explain, type ExplainOptions } from './index';
 
 const MAX_FILES = 10;
 
 const languageSchema = z.enum(LANGUAGES).default('en');
-const schema = { params: z.object({ noticeId: z.string() }), consumes: ['multipart/form-data'] };
+const schema = {
+  params: z.object({ noticeId: z.string() }),
+  consumes: ['multipart/form-data'],
+  response: { 200: explanationSchema.extend({ facts: factsSchema }) },
+};
 
 /** The stream opens with its first event, so that a refusal before then is an ordinary status, with Retry-After. */
-async function withProgress(request: FastifyRequest, reply: FastifyReply, job: (watcher: Watcher) => Promise<unknown>) {
+async function withProgress(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  job: (watcher: ExplainOptions) => Promise<unknown>,
+) {
   let stream: ReturnType<typeof openEventStream> | undefined;
   const send = (name: string, data: unknown) => (stream ??= openEventStream(reply)).send(data, name);
   try {
@@ -30,7 +38,7 @@ async function withProgress(request: FastifyRequest, reply: FastifyReply, job: (
   return reply;
 }
 
-export const explainRoutes: FastifyPluginAsyncZod<Services> = async (app, { reader, limits }) => {
+export const explainRoutes: FastifyPluginAsyncZod<Services> = async (app, { reader, limits, allowedHosts }) => {
   app.post('/notices/:noticeId/explain', { schema }, async (request, reply) => {
     await limits.enforce(RULES.explainByAddress, request.ip);
     const { files, fields } = await readForm(request, MAX_FILES);
@@ -41,7 +49,9 @@ export const explainRoutes: FastifyPluginAsyncZod<Services> = async (app, { read
     const abandoned = new AbortController();
     reply.raw.once('close', () => abandoned.abort(new ApiError(499, 'cancelled', 'The request was abandoned.')));
     const pages = files.map(({ bytes }) => bytes);
-    const job = (watcher?: Watcher) => explain(reader, pages, language, { ...watcher, signal: abandoned.signal });
+    const allowList = await allowedHosts();
+    const job = (watcher?: ExplainOptions) =>
+      explain(reader, pages, language, { ...watcher, allowList, signal: abandoned.signal });
     return request.headers.accept?.includes('text/event-stream') ? withProgress(request, reply, job) : job();
   });
 };
