@@ -141,6 +141,22 @@ test('Acceptance check 11: a deleted notice leaves the timeline, its reminders g
   await expect(page.getByText('Reminder', { exact: true })).toHaveCount(0);
 });
 
+test('swiping a notice asks before it deletes, and does not open it', async ({ page }) => {
+  await withHearing(page, 10);
+  await page.goto('/letters');
+  const { x, y } = await page.getByTestId('notices').getByTestId('notice-row').boundingBox();
+  await page.mouse.move(x + 250, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + 30, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByText('Delete this notice?')).toBeVisible();
+  await expect(page).toHaveURL('/letters');
+
+  await button(page, 'Cancel').click();
+  await page.getByTestId('notices').getByTestId('notice-row').click();
+  await expect(page).toHaveURL('/letters/letter-0');
+});
+
 test("two tabs see each other's changes, and neither overwrites the other", async ({ page, context }) => {
   const other = await context.newPage();
   await Promise.all([page, other].map((tab) => openAsReturning(tab, '/receipts')));

@@ -47,7 +47,10 @@ export async function moveApp(...states) {
 /** Starts the app. Starting it again is a restart: the files and the keychain stay. */
 export async function startTestApp({ online = true, ...services } = {}) {
   appStateListeners = [];
+  // Clearing the last run's timers also sets the clock back.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   let report;
   const doubles = {
     explainNotice: jest.fn(async () => ({ ok: true, value: { facts: bareFacts('uscis-receipt') } })),

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import { useDeleteNotice } from '../../hooks/useDeleteNotice';
@@ -18,14 +18,18 @@ const renderBin = () => (
 export const DeletableNotice = memo(function DeletableNotice({ notice }: { notice: Notice }) {
   const { words, direction } = useWords();
   const remove = useDeleteNotice();
+  // With a mouse, the end of a swipe is also a click on the row.
+  const [swiping, setSwiping] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       {...(direction === 'rtl' ? { renderLeftActions: renderBin } : { renderRightActions: renderBin })}
       onSwipeableOpen={(_, row) => remove(notice.id).then(row.close)}
     >
       <Card style={styles.card}>
         <View style={styles.row}>
-          <NoticeRow notice={notice} trailing={false} />
+          <NoticeRow notice={notice} trailing={false} disabled={swiping} />
         </View>
         <IconButton icon="delete" color="muted" label={words.explanation.delete} onPress={() => remove(notice.id)} />
       </Card>

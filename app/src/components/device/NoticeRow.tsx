@@ -14,7 +14,7 @@ const STATUS_LOOKS = {
   failed: { icon: 'warning', color: 'caution' },
 } as const;
 
-export function NoticeRow({ notice, trailing }: { notice: Notice; trailing?: ReactNode }) {
+export function NoticeRow({ notice, ...rest }: { notice: Notice; trailing?: ReactNode; disabled?: boolean }) {
   const { device } = useWords().words;
   const navigation = useAppNavigation();
   const { titleOf, dayText } = useNoticeWords();
@@ -25,7 +25,7 @@ export function NoticeRow({ notice, trailing }: { notice: Notice; trailing?: Rea
       testID="notice-row"
       title={titleOf(notice)}
       subtitle={notice.sample ? device.notices.sample : dayText(dayOf(notice))}
-      trailing={trailing}
+      {...rest}
       onPress={() => navigation.navigate('Explanation', { noticeId: notice.id })}
     >
       <Row gap="xs">

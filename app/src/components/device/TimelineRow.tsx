@@ -44,6 +44,7 @@ export const TimelineRow = memo(function TimelineRow({ item, last, onOpenEvent }
           <List>
             <ListRow
               title={item.type === 'date' ? labelOf(item) : titleOf(item.notice)}
+              subtitle={item.type === 'date' ? titleOf(item.notice) : undefined}
               onPress={() => navigation.navigate('Explanation', { noticeId: item.notice.id })}
             />
           </List>

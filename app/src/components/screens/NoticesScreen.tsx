@@ -43,7 +43,9 @@ function SearchableNotices() {
       data={notices}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: space.sm, paddingBottom: space.xxl }}
+      // The list reaches past the column, which would clip the focus ring.
+      style={{ marginHorizontal: -space.sm }}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.sm, paddingBottom: space.xxl }}
       renderItem={({ item }) => <DeletableNotice notice={item} />}
       ListHeaderComponent={
         <Stack gap="lg" style={{ marginBottom: space.md }}>
