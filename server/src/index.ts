@@ -10,7 +10,7 @@ import { startUpkeep } from './services/upkeep';
 import type { Settings } from './utils/settings';
 
 /** Beside the folder of this file, in the source and in the build alike. */
-const migrationsDir = fileURLToPath(new URL('../drizzle', import.meta.url));
+export const migrationsDir = fileURLToPath(new URL('../drizzle', import.meta.url));
 
 /** Resolves once the server can explain. The database opens first: creating one is the peak of its memory. */
 export async function startServer(settings: Settings, startReader: () => Reader | Promise<Reader>) {
@@ -25,7 +25,7 @@ export async function startServer(settings: Settings, startReader: () => Reader 
     const keys = await loadKeys(database.db, settings);
     const reader = await startReader();
     stops.push(() => reader.close());
-    await seedContent(db);
+    await seedContent(database.db);
     const services = await createServices({ settings, db: database.db, keys, reader });
     const app = await buildApp(services);
     stops.push(
