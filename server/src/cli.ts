@@ -21,6 +21,8 @@ async function run(args: string[]) {
   if (values.help) return console.log(USAGE);
   if (command === 'serve' && !rest.length) return (await import('./services/command/serve')).serve();
   if (command === 'explain' && rest.length) return (await import('./services/command/explain')).explain(rest, values);
+  if (command === 'directory' && rest[0] === 'import' && rest[1] && rest.length === 2)
+    return (await import('./services/attorneys/command')).importDirectoryCommand(rest[1]);
   throw new Error(USAGE);
 }
 

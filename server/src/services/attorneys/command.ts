@@ -1,10 +1,12 @@
+import { migrationsDir } from '../..';
+import { readSettings } from '../../utils/settings';
 import { seedContent } from '../content/seed';
-import { openDatabase, type DatabaseSettings } from '../db';
+import { openDatabase } from '../db';
 import { importDirectory } from './import';
 
 /** `notice-explainer directory import FILE` */
-export async function importDirectoryCommand(settings: DatabaseSettings, path: string) {
-  const { db, close } = await openDatabase(settings);
+export async function importDirectoryCommand(path: string) {
+  const { db, close } = await openDatabase({ ...readSettings(process.env), migrationsDir });
   try {
     await seedContent(db);
     const { added, updated, unchanged, ignoredColumns } = await importDirectory(db, path);
