@@ -1,20 +1,24 @@
 import { questionSchema } from '@notice/core';
+import { useState } from 'react';
 import { Form } from 'react-final-form';
 import { useWords } from '../../hooks/useWords';
 import { Button, TextField } from '../ui';
 
 export function QuestionForm({ onAsk }: { onAsk(question: string): void }) {
   const { chat } = useWords().words;
+  // Each question gets a new form. That empties the field and closes the keyboard, which would hide the reply.
+  const [sent, setSent] = useState(0);
   const validate = (typed: string) =>
     typed.trim() && !questionSchema.safeParse(typed).success ? chat.tooLong : undefined;
+
+  function send({ question = '' }: { question?: string }) {
+    if (!question.trim()) return;
+    onAsk(question);
+    setSent(sent + 1);
+  }
+
   return (
-    <Form<{ question?: string }>
-      onSubmit={({ question = '' }, form) => {
-        if (!question.trim()) return;
-        onAsk(question);
-        form.change('question', '');
-      }}
-    >
+    <Form key={sent} onSubmit={send}>
       {({ form }) => (
         <>
           <TextField

@@ -40,7 +40,7 @@ function dayOfAsker(claimed: Day | undefined): Day {
   return claimed && Math.abs(daysBetween(here, claimed)) <= 1 ? claimed : here;
 }
 
-export const chatRoutes: FastifyPluginAsyncZod<Services> = async (app, { limits, sessions }) => {
+export const chatRoutes: FastifyPluginAsyncZod<Services> = async (app, { limits, sessions, allowedHosts }) => {
   app.addHook('onListen', async () => void learnTopics());
 
   app.post(
@@ -62,6 +62,7 @@ export const chatRoutes: FastifyPluginAsyncZod<Services> = async (app, { limits,
         today,
         facts: notice.facts,
         words: await loadWords(language),
+        allowList: await allowedHosts(),
       });
       const events = openEventStream(reply);
       for (const paragraph of text.split(/(?<=\n\n)/)) events.send({ text: paragraph });

@@ -1,5 +1,3 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- the library has no types, and other workspaces compile this file
-/// <reference path="./nlpjs-neural.d.ts" />
 import { NeuralNetwork } from '@nlpjs/neural';
 import type { Features } from './features';
 
