@@ -1,4 +1,4 @@
-import { dial } from '../services/directory/dial';
+import { dial } from '../services/links/dial';
 import { useToast } from './useToast';
 import { useWords } from './useWords';
 

@@ -15,24 +15,25 @@ export function useDirectory() {
   const dispatch = useAppDispatch();
   const online = useOnline();
   const { lastState, lists } = useAppSelector(selectDirectory);
-  const [filters, setFilters] = useState<DirectoryFilters>({ state: lastState });
-  const [tries, setTries] = useState(0);
-  const { state } = filters;
+  const [filters, setFilters] = useState<DirectoryFilters>({});
+  // Each new request object loads again.
+  const [request, setRequest] = useState({ state: lastState });
+  const { state } = request;
 
   const refresh = useCallback(
-    async () => (state && online ? dispatch(refreshDirectory(state)) : false),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- another try must load again
-    [dispatch, state, online, tries],
+    async () => (request.state && online ? dispatch(refreshDirectory(request.state)) : false),
+    [dispatch, request, online],
   );
   const { value: refreshed } = useLoaded(refresh);
   const list = state && lists[state];
 
   return {
-    filters,
-    filter: (change: DirectoryFilters) => setFilters({ ...filters, ...change }),
+    filters: { ...filters, state },
+    filter: (change: DirectoryFilters) =>
+      change.state ? setRequest({ state: change.state }) : setFilters({ ...filters, ...change }),
     entries: list && filterAttorneys(list.attorneys, filters),
     savedOn: list?.savedOn,
     unreachable: !!state && refreshed === false,
-    retry: () => setTries(tries + 1),
+    retry: () => setRequest({ state }),
   };
 }
