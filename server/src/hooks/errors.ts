@@ -1,6 +1,17 @@
 import type { FastifyBaseLogger, FastifyError, FastifyInstance } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { ApiError } from '../utils/errors';
+import { type ReadingCode, ReadingError } from '../services/reading/errors';
+import { ApiError, BUSY_SECONDS } from '../utils/errors';
+
+const READING_STATUS: Record<ReadingCode, number> = {
+  'empty-file': 400,
+  'damaged-file': 400,
+  'password-protected': 400,
+  'unsupported-file': 415,
+  'too-many-pages': 413,
+  'image-too-large': 413,
+  busy: 503,
+};
 
 /** Where an error came from, without its message, which can quote a letter or a query's values. */
 export function traceOf(error: unknown) {
@@ -13,6 +24,10 @@ export function traceOf(error: unknown) {
 /** What the client is told of any error. One that is our own fault is logged. */
 export function refusalFor(error: unknown, log: FastifyBaseLogger): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof ReadingError) {
+    const retryAfterSeconds = error.code === 'busy' ? BUSY_SECONDS : undefined;
+    return new ApiError(READING_STATUS[error.code], error.code, error.message, { file: error.file, retryAfterSeconds });
+  }
   if (hasZodFastifySchemaValidationErrors(error)) {
     const faults = error.validation.map(
       ({ instancePath, message }) => `${instancePath.slice(1) || 'request'}: ${message}`,

@@ -15,3 +15,6 @@ export class ApiError extends Error {
     super(message);
   }
 }
+
+/** How long a busy server asks a client to wait. */
+export const BUSY_SECONDS = 10;

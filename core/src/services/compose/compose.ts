@@ -52,6 +52,7 @@ export function compose(facts: Facts, words: Words, { language, today, allowList
     }),
     receiptNumbers: facts.kind === 'suspected-scam' ? [] : facts.receiptNumbers,
     sourceLinks: linksFor(entry.links, words, allowList),
+    disclaimer: notes.disclaimer,
     factsAsOf: entry.asOf,
     factsNote: fill(notes.factsAsOf, { date: formatDay(entry.asOf, words, { weekday: false }) }),
   };

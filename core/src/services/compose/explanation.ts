@@ -66,6 +66,7 @@ export const explanationSchema = z.object({
   /** The day on which the catalogue's facts about this kind were gathered, and the same as a sentence. */
   factsAsOf: daySchema,
   factsNote: z.string(),
+  disclaimer: z.string(),
 });
 
 export type Explanation = z.infer<typeof explanationSchema>;

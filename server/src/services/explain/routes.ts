@@ -41,7 +41,7 @@ async function withProgress(
 export const explainRoutes: FastifyPluginAsyncZod<Services> = async (app, { reader, limits, allowedHosts }) => {
   app.post('/notices/:noticeId/explain', { schema }, async (request, reply) => {
     await limits.enforce(RULES.explainByAddress, request.ip);
-    const { files, fields } = await readForm(request, MAX_FILES);
+    const { files, fields } = await readForm(reply, MAX_FILES);
     const language = languageSchema.safeParse(fields.get('language')).data;
     if (!language) throw new ApiError(400, 'unknown-language', `The language must be one of: ${LANGUAGES.join(' ')}.`);
 

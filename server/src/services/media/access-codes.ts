@@ -5,10 +5,6 @@ import type { Reader } from '../reading';
 /** The file with every government access code blacked out. It rejects if the file cannot be read. */
 export async function withCodesHidden(reader: Reader, file: UploadedFile): Promise<UploadedFile> {
   const reading = await reader.read([file.bytes]);
-  try {
-    const spots = secretSpots(reading.pages);
-    return spots.length ? await reading.blackOut(spots) : file;
-  } finally {
-    await reading.release();
-  }
+  const spots = secretSpots(reading.pages);
+  return spots.length ? reading.blackOut(spots) : file;
 }

@@ -26,7 +26,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<Services> = async (app, { media,
     const userId = accountOf(request).id;
     await limits.enforce(RULES.pagesByUser, userId);
     const { pageId, hasAccessCode } = request.query;
-    const [sent] = (await readForm(request, 1)).files;
+    const [sent] = (await readForm(reply, 1)).files;
     const { bytes, mime } = hasAccessCode === false ? sent : await withCodesHidden(reader, sent);
     const page = { bytes, mime: PAGE_TYPE.test(mime) ? mime : 'application/octet-stream' };
     await media.put({ userId, ...request.params }, pageId, page);

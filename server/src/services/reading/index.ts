@@ -18,7 +18,7 @@ export interface ReaderOptions {
 }
 
 export interface ReadOptions {
-  onProgress?(pagesDone: number, pagesTotal: number): void;
+  onProgress?(progress: { done: number; total: number }): void;
   signal?: AbortSignal;
 }
 
@@ -57,11 +57,11 @@ export async function createReader({ modelsDir, workers, maxQueued = 32 }: Reade
     signal?.throwIfAborted();
     const sources = await listPages(files);
     let done = 0;
-    onProgress?.(done, sources.length);
+    onProgress?.({ done, total: sources.length });
     const read = await pages.map(sources, async ({ file, bytes, format, index }) => {
       signal?.throwIfAborted();
       const page = await readPage(pool, await inFile(file, pool.run('open', bytes, format, index)));
-      onProgress?.(++done, sources.length);
+      onProgress?.({ done: ++done, total: sources.length });
       return page;
     });
     return {

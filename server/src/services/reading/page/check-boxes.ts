@@ -21,7 +21,9 @@ const BEYOND = 2.4;
 const TALLNESS = 1.35;
 const INK = 0.2;
 /** In a strip's 48 rows. */
-const SIDE = { least: 13, most: 42 };
+const SIDE = { least: 16, most: 42 };
+/** The share of the paper beside a box that an overflowing tick can cover. */
+const CROSSED_BY_A_PEN = 0.3;
 const EMPTY_BELOW = 0.03;
 const TICKED_ABOVE = 0.12;
 
@@ -61,7 +63,14 @@ function uprightStrokes({ values, width, height }: Strip): Stroke[] {
     }
     if (bottom - top + 1 >= SIDE.least && bottom - top < SIDE.most) strokes.push({ column, top, bottom });
   }
-  return strokes;
+  // A side's outermost column is frayed; its neighbours have the true length.
+  return strokes.map((stroke, i) => {
+    const beside = strokes
+      .slice(Math.max(0, i - 2), i + 3)
+      .filter(({ column }) => Math.abs(column - stroke.column) <= 2);
+    const [middle = stroke] = beside.sort((a, b) => a.bottom - a.top - (b.bottom - b.top)).slice(beside.length >> 1);
+    return { ...middle, column: stroke.column };
+  });
 }
 
 interface Square {
@@ -87,16 +96,16 @@ function squareBetween(strip: Strip, a: Stroke, b: Stroke): Square | undefined {
   const side = bottom - top + 1;
   const aspect = (right - left + 1) / side;
   if (side < SIDE.least || aspect < 0.86 || aspect > 1.2) return undefined;
-  const isJoined = (rows: number[]) => rows.some((row) => inkShare(strip, { ...square, top: row, bottom: row }) > 0.94);
+  const isJoined = (rows: number[]) =>
+    rows.some((row) => inkShare(strip, { left: left + 1, right: right - 1, top: row, bottom: row }) > 0.96);
   if (!isJoined([top - 1, top, top + 1]) || !isJoined([bottom + 1, bottom, bottom - 1])) return undefined;
   const gap = Math.ceil(side / 5);
-  const around = [
-    { ...square, left: left - gap, right: left - 2 },
-    { ...square, left: right + 2, right: right + gap },
-  ];
-  if (left < gap || around.some((outside) => inkShare(strip, outside) > 0.22)) return undefined;
-  // B, D and bold letters fill much of their square; a box is mostly paper even with its cross.
-  return inkShare(strip, square) < 0.8 ? square : undefined;
+  const isInked = (outside: Partial<Square>) => inkShare(strip, { ...square, ...outside }) > CROSSED_BY_A_PEN;
+  const isCrowded =
+    left < gap || isInked({ left: left - gap, right: left - 2 }) || isInked({ left: right + 2, right: right + gap });
+  // An O or a D bulges above and below the straight parts of its sides.
+  const isRound = isInked({ top: top - 3, bottom: top - 3 }) && isInked({ top: bottom + 3, bottom: bottom + 3 });
+  return isCrowded || isRound ? undefined : square;
 }
 
 function markIn(strip: Strip, { left, right, top, bottom }: Square): string {

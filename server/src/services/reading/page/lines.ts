@@ -1,4 +1,4 @@
-import type { Line, PageReading } from '@notice/core';
+import { type Line, MARK, type PageReading } from '@notice/core';
 
 /** A character or check box on the flat page. */
 export interface Glyph {
@@ -46,9 +46,16 @@ export function pageOf(
   return { ...page, confidence: meanConfidence(legible.flatMap(inked)), lines };
 }
 
+/** A box that only the recogniser saw. Its word is enough for a tick, but a faint tick would look empty to it. */
+function asReadAlone(glyph: Glyph): Glyph[] {
+  if (glyph.text !== MARK.ticked && glyph.text !== MARK.empty) return [glyph];
+  const text = glyph.confidence > (glyph.text === MARK.empty ? 0.8 : 0.5) ? glyph.text : MARK.unclear;
+  return [space(glyph.x), { ...glyph, text, confidence: 1 }, space(glyph.x)];
+}
+
 /** Puts each check box into its line, in place of whatever letters it was read as. */
 function withBoxes(pieces: Piece[], boxes: PlacedBox[]): Piece[] {
-  const all = [...pieces];
+  const all = pieces.map((piece) => ({ ...piece, glyphs: piece.glyphs.flatMap(asReadAlone) }));
   const distinct = boxes.filter(
     (box, i) => !boxes.slice(0, i).some((other) => Math.hypot(other.x - box.x, other.y - box.y) < box.side * 0.7),
   );
@@ -61,6 +68,7 @@ function withBoxes(pieces: Piece[], boxes: PlacedBox[]): Piece[] {
       all.push({ glyphs: [glyph], left: x - side / 2, right: x + side / 2, middle: y, height: side * 1.5 });
       continue;
     }
+    if (isLetter(piece, x, side)) continue;
     const before = piece.glyphs.filter((other) => other.x < x - side * 0.6);
     const after = piece.glyphs.filter((other) => other.x > x + side * 0.6);
     piece.glyphs = [...before, space(x - side / 2), glyph, space(x + side / 2), ...after];
@@ -68,6 +76,19 @@ function withBoxes(pieces: Piece[], boxes: PlacedBox[]): Piece[] {
     piece.right = Math.max(piece.right, x + side / 2);
   }
   return all;
+}
+
+/** A squarish letter is read with confidence, or stands inside a word. A box is read as X, O or nothing. */
+function isLetter(piece: Piece, x: number, side: number): boolean {
+  const near = (reach: number) =>
+    inked(piece).filter((glyph) => /\w/.test(glyph.text) && Math.abs(glyph.x - x) < reach * side);
+  const within = near(0.55);
+  const isInWord = near(1.4).length > within.length;
+  // A box never hangs on to the end of a word.
+  if (within.length && near(1.3).some((glyph) => glyph.x < x - 0.55 * side)) return true;
+  return within.some(({ text, confidence }) =>
+    /[xXO0D]/.test(text) ? isInWord && confidence > 0.8 : confidence > (isInWord ? 0.5 : 0.9),
+  );
 }
 
 function joined(pieces: Piece[]): Piece[] {

@@ -33,18 +33,11 @@ async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadP
     height,
   }));
   const boxes = await inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 1);
-  const hasLetterAt = (x: number, y: number, side: number) =>
-    pieces.some(
-      ({ glyphs, middle, height }) =>
-        Math.abs(middle - y) < height / 2 &&
-        glyphs.some((glyph) => /[^\sxX☐☒]/.test(glyph.text) && Math.abs(glyph.x - x) < side / 2),
-    );
-  const drawn = placed(curves, boxes, flat).filter(({ x, y, side }) => !hasLetterAt(x, y, side));
   return {
     image,
     flat,
     curves,
-    reading: pageOf(pieces, drawn, { width: flat.width, height: flat.height, source: 'text' }),
+    reading: pageOf(pieces, placed(curves, boxes, flat), { width: flat.width, height: flat.height, source: 'text' }),
   };
 }
 

@@ -31,7 +31,7 @@ export async function recognise({ recognise: model, characters }: Models, image:
       // A character lasts for several steps; only a pause or another character ends it.
       if (best === previous && last) last.confidence = Math.max(last.confidence, confidence);
       else {
-        if (last && spaceScore > SIGN_OF_A_SPACE)
+        if (last && spaceScore > SIGN_OF_A_SPACE && !/[.,;:)]/.test(characters[best] ?? ''))
           found.push({ text: ' ', confidence: 1, along: (last.along + along) / 2 });
         found.push({ text: characters[best] ?? '', confidence, along });
       }
