@@ -67,7 +67,7 @@ export async function createReader({ modelsDir, workers, maxQueued = 32 }: Reade
     return {
       pages: read.map(({ reading }) => reading),
       lens: lensFor(pool, read),
-      blackOut: (spots: Spot[]) => blackOut(read, spots),
+      blackOut: (spots: Spot[], options?: { asPdf?: boolean }) => blackOut(read, spots, options),
     };
   }
 
