@@ -12,7 +12,7 @@ export function Crop({ crop, page = 1 }: { crop?: string; page?: number }) {
   if (!crop) return null;
   return (
     <View
-      style={{ maxWidth: 440, overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm }}
+      style={{ maxWidth: 360, overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.sm }}
     >
       <Picture uri={crop} label={fill(explanation.crop, { number: page })} aspectRatio={5} style={{ maxHeight: 200 }} />
     </View>

@@ -98,7 +98,7 @@ function TimeField() {
   ] as const;
   return (
     <Stack>
-      <Choice label={editor.time} options={halves} value={input.value} onChange={input.onChange} />
+      <Choice grid label={editor.time} options={halves} value={input.value} onChange={input.onChange} />
       <Row gap="md" style={{ alignItems: 'flex-end' }}>
         <TextField name="time.hour" purpose="date-part" label={editor.hour} style={{ flex: 1 }} />
         <TextField name="time.minute" purpose="date-part" label={editor.minute} style={{ flex: 1 }} />

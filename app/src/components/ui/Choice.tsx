@@ -1,5 +1,6 @@
 import type { Language } from '@notice/core';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useCramped } from '../../hooks/useCramped';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, space } from '../../utils/tokens';
 import { Icon } from './Icon';
@@ -13,11 +14,13 @@ interface ChipProps {
   onPress(): void;
   role?: 'radio' | 'checkbox' | 'button';
   language?: Language;
-  style?: StyleProp<ViewStyle>;
+  /** Lines up with the chips around it, in two columns where they fit. */
+  grid?: boolean;
 }
 
-export function Chip({ label, selected = false, onPress, role = 'checkbox', language, style }: ChipProps) {
+export function Chip({ label, selected = false, onPress, role = 'checkbox', language, grid }: ChipProps) {
   const { colors } = useTheme();
+  const cell = { flexGrow: 1, flexBasis: useCramped() ? '100%' : '40%' } as const;
   const paint = selected
     ? { backgroundColor: colors.action, borderColor: colors.action }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -26,7 +29,7 @@ export function Chip({ label, selected = false, onPress, role = 'checkbox', lang
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
-      style={[styles.chip, paint, style]}
+      style={[styles.chip, paint, grid && cell]}
     >
       {selected && <Icon name="check" color="onAction" size={18} />}
       <Text variant="small" color={selected ? 'onAction' : 'text'} bold={selected} language={language}>
@@ -41,7 +44,6 @@ interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
   onChange(value: Value): void;
-  /** Lines the options up in columns. */
   grid?: boolean;
 }
 
@@ -50,7 +52,7 @@ export function Choice<Value>({ label, options, value, onChange, grid }: Props<V
   return (
     <Stack gap="sm">
       <Text bold>{label}</Text>
-      <Row wrap role="radiogroup" aria-label={label}>
+      <Row wrap role="radiogroup" aria-label={label} style={{ alignItems: 'stretch' }}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}
@@ -58,7 +60,7 @@ export function Choice<Value>({ label, options, value, onChange, grid }: Props<V
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
-            style={grid && styles.cell}
+            grid={grid}
           />
         ))}
       </Row>
@@ -67,7 +69,6 @@ export function Choice<Value>({ label, options, value, onChange, grid }: Props<V
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '47%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -18,9 +18,11 @@ export interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // Fixed at opening: in a browser, a dialog whose fade is called off never takes the focus.
+  const [animation] = useState<'none' | 'fade'>(useReducedMotion() ? 'none' : 'fade');
   const margins = { paddingTop: insets.top + space.md, paddingBottom: insets.bottom + space.md };
   return (
-    <Modal transparent aria-label={title} animationType={useReducedMotion() ? 'none' : 'fade'} onRequestClose={onClose}>
+    <Modal transparent aria-label={title} animationType={animation} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.backdrop, margins]}>
           <Directed style={[styles.sheet, { backgroundColor: colors.page, borderColor: colors.hairline }]}>

@@ -1,12 +1,10 @@
 import { LANGUAGE_NAMES, LANGUAGES } from '@notice/core';
-import { useCramped } from '../../hooks/useCramped';
 import { useLanguageChoice } from '../../hooks/useLanguageChoice';
 import { useWords } from '../../hooks/useWords';
 import { Chip, Row } from '../ui';
 
 export function LanguageGrid({ onChosen }: { onChosen?(): void }) {
   const { language: chosen, words } = useWords();
-  const cramped = useCramped();
   const choose = useLanguageChoice();
   return (
     <Row wrap role="radiogroup" aria-label={words.common.language} style={{ alignItems: 'stretch' }}>
@@ -18,7 +16,7 @@ export function LanguageGrid({ onChosen }: { onChosen?(): void }) {
           language={language}
           selected={language === chosen}
           onPress={() => void choose(language).then((changed) => changed && onChosen?.())}
-          style={{ flexBasis: cramped ? '100%' : '40%', flexGrow: 1 }}
+          grid
         />
       ))}
     </Row>
