@@ -10,12 +10,14 @@ const withHearing = (page, days) => importCopy(page, copyOf([{ facts: hearingOn(
 const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
 const field = (page, name) => page.getByLabel(name, { exact: true }).and(page.locator('input, textarea'));
 
-/** Every item in the vault, as text. */
+/** Every item in the vault, as text, but for the public content that the app caches. */
 const stored = (page) =>
   page.evaluate(async () => {
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await result(indexedDB.open('vault'));
-    const items = await result(database.transaction('items').objectStore('items').getAll());
+    const store = database.transaction('items').objectStore('items');
+    const [keys, all] = await Promise.all([result(store.getAllKeys()), result(store.getAll())]);
+    const items = all.filter((_, index) => !keys[index][1].startsWith('cache.'));
     database.close();
     return items.map((bytes) => new TextDecoder('latin1').decode(bytes));
   });
@@ -50,7 +52,7 @@ test('Acceptance check 3: a notice scanned offline is saved, outlives a restart,
   await (await chooser).setFiles(PAGES);
   await expect(page.getByText('Page 2').first()).toBeVisible();
   await button(page, 'Explain this letter').click();
-  await expect(page.getByText('We will explain it when you are online.')).toBeVisible();
+  await expect(page.getByText('Saved. We will explain your letter when you are online.')).toBeVisible();
   await page.reload();
   await expect(page.getByTestId('notice-row')).toContainText('Waiting');
 
