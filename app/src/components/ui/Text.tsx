@@ -19,7 +19,7 @@ interface Props extends TextProps {
 const LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 const RAMPS = { date: 'title1', title: 'title1', heading: 'title3', body: 'body', small: 'callout' } as const;
 /** After Arabic letters, groups of digits would be shown last to first. */
-const PHONE_NUMBER = /(?<![\w-])\d+(?:-\d+){2,}/g;
+const PHONE_NUMBER = /\b\d+(?:-\d+){2,}/g;
 
 export function Text({
   variant = 'body',
