@@ -27,7 +27,6 @@ export const FIELD_PURPOSES = {
   'app-new-password': { ownSecret: true, latin: true, input: { ...secret, autoComplete: 'new-password' } },
   'app-recovery-code': { latin: true, input: { ...exact, autoCapitalize: 'characters', maxLength: 60 } },
   'app-pin': { ownSecret: true, latin: true, input: { ...secret, inputMode: 'numeric' } },
-  'backup-password': { ownSecret: true, latin: true, input: secret },
 } satisfies Record<string, Purpose>;
 
 export type FieldPurpose = keyof typeof FIELD_PURPOSES;
