@@ -7,5 +7,6 @@ import items from './items.json';
 import kinds from './kinds.json';
 import links from './links.json';
 import rights from './rights.json';
+import status from './status.json';
 
-export default { calendar, chat, explanation, forms, glossary, items, kinds, links, rights };
+export default { calendar, chat, explanation, forms, glossary, items, kinds, links, rights, status };
