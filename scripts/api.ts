@@ -1,5 +1,6 @@
-// Writes docs/openapi.json and the app's types from the server's routes: `npx tsx scripts/api.ts`.
-import { writeFile } from 'node:fs/promises';
+// Writes docs/openapi.json and the app's types from the server's routes: `npm run api`.
+// With --list-stale it only names the files that would change.
+import { readFile, writeFile } from 'node:fs/promises';
 import openapiTypes, { astToString, type OpenAPI3 } from 'openapi-typescript';
 import { format, resolveConfig } from 'prettier';
 import { buildApp } from '../server/src/app';
@@ -7,7 +8,9 @@ import { createServices, type Resources } from '../server/src/services';
 import { readSettings } from '../server/src/utils/settings';
 
 async function write(filepath: string, text: string) {
-  await writeFile(filepath, await format(text, { ...(await resolveConfig(filepath)), filepath }));
+  const formatted = await format(text, { ...(await resolveConfig(filepath)), filepath });
+  if (!process.argv.includes('--list-stale')) await writeFile(filepath, formatted);
+  else if (formatted !== (await readFile(filepath, 'utf8'))) console.log(filepath);
 }
 
 // Describing the routes calls none of them, so there is no database or reader.

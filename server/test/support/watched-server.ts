@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { PDFDocument, PDFString } from '@cantoo/pdf-lib';
+import { clientOf } from './server';
+
+/** The real `serve` command under the watchdog, with its data, temporary files and web app in one `folder`. */
+export async function watchedServer() {
+  const folder = await mkdtemp(join(tmpdir(), 'notice-watched-'));
+  const [DATA_DIR, TMPDIR, WEB_DIR] = ['data', 'tmp', 'web'].map((name) => join(folder, name));
+  await Promise.all([TMPDIR, WEB_DIR].map((place) => mkdir(place)));
+  await writeFile(join(WEB_DIR, 'index.html'), '<title>The app</title>');
+
+  const [watchdog, command] = ['watchdog.cjs', 'command.ts'].map((file) => join(import.meta.dirname, file));
+  const child = spawn(process.execPath, ['--require', watchdog, '--import', 'tsx', command, 'serve'], {
+    env: { PATH: process.env.PATH, DATA_DIR, TMPDIR, WEB_DIR, PORT: '0', WORKERS: '2', TRUST_PROXY: '127.0.0.1' },
+  });
+  const closed = once(child, 'close');
+  let log = '';
+  const url = await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (text) => {
+        const ready = /ready at (\S+)\n/.exec((log += text));
+        if (ready) resolve(ready[1]);
+      });
+    void closed.then(() => reject(new Error(log)));
+  });
+
+  const request = clientOf(url);
+  /** No clean shutdown, so that nothing gets tidied away. */
+  const kill = () => (child.kill('SIGKILL'), closed);
+  return {
+    url,
+    folder,
+    request,
+    kill,
+    log: () => log,
+    explain: (files, { id = 'letter', headers } = {}) =>
+      request('POST', `/notices/${id}/explain`, { form: formOf(files), headers }),
+    close: () => kill().then(() => rm(folder, { recursive: true, force: true })),
+  };
+}
+
+export function formOf(files) {
+  const form = new FormData();
+  for (const bytes of files) form.append('pages', new Blob([bytes]), 'page');
+  return form;
+}
+
+/** With `link`, the PDF asks its viewer to open that address at once, and again on a click. */
+export async function pdfOf(lines, { pages = 1, link } = {}) {
+  const pdf = await PDFDocument.create();
+  for (let i = 0; i < pages; i++) pdf.addPage().drawText(lines.join('\n'), { x: 50, y: 750, size: 12 });
+  if (link) {
+    const action = pdf.context.obj({ S: 'URI', URI: PDFString.of(link) });
+    pdf.catalog.set(pdf.context.obj('OpenAction'), action);
+    const annotation = pdf.context.obj({ Type: 'Annot', Subtype: 'Link', Rect: [0, 0, 600, 800], A: action });
+    pdf.getPage(0).node.addAnnot(pdf.context.register(annotation));
+  }
+  return pdf.save();
+}
