@@ -1,4 +1,5 @@
 import type { Day } from '../../../utils/calendar';
+import { cue } from '../../../utils/cue';
 import type { Facts } from '../../../utils/facts';
 import type { KindId } from '../../../utils/kinds';
 import { uniqueBy } from '../../../utils/lists';
@@ -35,6 +36,14 @@ const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decisi
 /** An order made in absence can be enforced at once: a date months away would reassure falsely. */
 const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'unknown-notice'];
 
+/** Their reasoning quotes the rules on time limits, so only what is said to the holder or of this decision counts. */
+const REASONED: KindId[] = ['uscis-appeal-decision', 'bia-decision'];
+const SPEAKS_TO_HOLDER = cue(
+  'you|your',
+  '(this|the attached|the enclosed) (decision|order|notice|letter)',
+  'further order',
+);
+
 export async function datesOf(
   letter: Letter,
   { kind, outcome }: Pick<Facts, 'kind' | 'outcome'>,
@@ -54,7 +63,9 @@ export async function datesOf(
 
   // The same paragraph about appeals is printed on decisions that the holder won.
   const hasWon = outcome === 'sustained' || outcome === 'remanded';
-  const periods = hasWon ? [] : periodsOf(letter);
+  const periods = hasWon
+    ? []
+    : periodsOf(letter).filter(({ passage }) => !REASONED.includes(kind) || SPEAKS_TO_HOLDER.test(passage.text));
   const isCounted = ({ anchor, purpose }: ActionPeriod) =>
     cues.periods &&
     (cues.needs !== 'event' || anchor === 'event') &&

@@ -45,7 +45,8 @@ function labelsAround(letter: Letter, passage: Passage, strand: Strand): string[
   const above = headerAbove(letter, passage);
   // Paper forms name a blank underneath it: "(Date)".
   const caption = neighbour(letter, passage, 'below', spotOf(strand).box);
-  const leftFirst = left?.text.endsWith(':') && !above?.text.endsWith(':');
+  const isFirstRow = above === neighbour(letter, passage, 'above');
+  const leftFirst = !isFirstRow || (left?.text.endsWith(':') && !above?.text.endsWith(':'));
   return [...(leftFirst ? [left, above] : [above, left]), caption && isCaption(caption) ? caption : undefined]
     .filter((label): label is Passage => label !== undefined && !hasDate(label))
     .filter((label) => label.text.endsWith(':') || (!label.text.endsWith('.') && label.text.length <= LONGEST_LABEL))

@@ -4,7 +4,7 @@ import { unique } from '../../../utils/lists';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
 import { emptyDateSpots, likelyDateSpot, spotAround } from './gaps';
-import { NO_DEADLINE } from './periods';
+import { setsADuty } from './periods';
 import type { FoundDate } from './printed';
 import { looseTimes } from './times';
 
@@ -53,8 +53,6 @@ function needOf(letter: Letter, { needs, periods }: KindCues): KindCues['needs']
   if (needs === 'expiry' && letter.passages.some(({ text }) => OPEN_ENDED.test(text))) return undefined;
   if (needs || !periods) return needs;
   if (letter.find(APPEAL_GIVEN_UP).length && !letter.find(APPEAL_KEPT).length) return undefined;
-  const setsALimit = letter
-    .find(SETS_A_LIMIT)
-    .some(({ passage }) => !passage.isSmallPrint && !NO_DEADLINE.test(passage.text));
+  const setsALimit = letter.find(SETS_A_LIMIT).some(({ passage }) => !passage.isSmallPrint && setsADuty(passage));
   return setsALimit ? 'deadline' : undefined;
 }

@@ -35,13 +35,14 @@ const BY_MAIL = cue('(if|when|where) ~ (mail|mailed)', 'by mail', 'for mailing')
 const ENDS_STATUS = cue('parole ~ (terminates?|terminated|ends?|expires?)');
 
 /** Periods that are no deadline for the holder: standing rules, the agency's own pace, and the past. */
-export const NO_DEADLINE = cue(
+const NO_DEADLINE = cue(
   '(you|respondent|he|she) (move|moves|change|changes)',
   '(change|changes|changing) (of|in|to|your) ~ address',
   'address change|new address|moving|ar-11|eoir-33',
   'if you (do|have) not (receive|received|hear|heard|get)',
   '(we|uscis|office|it|court|board) (will|should|usually|normally|generally|expects? to) (mail|send|issue|notify|decide|contact|schedule|make|take|resume|review)',
   'you (should|will) (receive|get|hear)',
+  '(uscis|we) (had|has|have|does|do) not (made|make|decided?)',
   '(were|was) (given|granted|allowed|afforded|advised|due|required|issued|sent|notified|told)',
   '(gave|allowed|advised|notified|informed|afforded|asked) you',
   '(you|petitioner|applicant) (did not|failed to|had)',
@@ -51,6 +52,16 @@ export const NO_DEADLINE = cue(
   '(arrival|arriving|coming|entry|entering) ~ (united states|country)',
 );
 
+const LOOKS_AHEAD = cue(
+  'must|may|shall|should|can|please|will|have|has|need|needs|required|unless|if|to (appeal|respond|answer|avoid|contest)',
+  '(is|are) (due|granted|allowed|given|afforded|ordered|directed)',
+  '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)',
+);
+
+/** A decision also recites time limits that have run, in its history and its citations. */
+export const setsADuty = ({ text, isProse }: Passage) =>
+  !NO_DEADLINE.test(text) && !/^See /.test(text) && (!isProse || LOOKS_AHEAD.test(text));
+
 export function periodsOf(letter: Letter): ActionPeriod[] {
   const periods = letter.passages.flatMap((passage) => {
     const printed = findPeriods(passage.text);
@@ -58,7 +69,7 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       const before = passage.text.slice(0, period.start);
       const after = passage.text.slice(period.end);
       if (!OPENS_PERIOD.test(before) && !RUNS_FROM.test(after) && !RUNS_BACK.test(after)) return [];
-      if (NO_DEADLINE.test(passage.text) || isOtherPartys({ labels: [before], passage }, letter)) return [];
+      if (!setsADuty(passage) || isOtherPartys({ labels: [before], passage }, letter)) return [];
       const purpose = ENDS_STATUS.test(before) ? 'status-ends' : purposeOf(before, after);
       if (!purpose) return [];
       // "30 days (33 days if mailed) from the date of this letter" names its start once, after both.

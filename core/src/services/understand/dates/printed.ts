@@ -34,6 +34,9 @@ const FURTHEST_DAYS: Partial<Record<DateRole, number>> = {
   expiry: 11 * 366,
 };
 
+/** A letter can be stamped or sent a few days after its date. */
+const DAYS_TO_SERVE = 3;
+
 export const datesIn = (text: string) => findDates(text).map(({ date }) => date);
 const timesIn = (text: string) => [...findTimes(text), militaryTimeAt(text)].map((found) => found?.time);
 
@@ -107,7 +110,11 @@ async function check({ mention, time }: Placed, role: DateRole, setting: Setting
   const fact: FoundDate = { role, date, printed: strand.text, spot };
   if (!furthest) {
     const dates = [role === 'cancelled' ? { ...fact, time: time?.time } : fact];
-    if (role === 'unknown' && !passage.isSmallPrint && date > (setting.letterDate ?? setting.today))
+    if (
+      role === 'unknown' &&
+      !passage.isSmallPrint &&
+      daysBetween(setting.letterDate ?? setting.today, date) > DAYS_TO_SERVE
+    )
       return { ...doubted('date-role-unknown'), dates };
     // An appointment or due date in a table cannot lie before the letter's own date: one of the two was misread.
     const isImpossible =

@@ -3,6 +3,7 @@ import { cue } from '../../../utils/cue';
 import { minBy } from '../../../utils/lists';
 import { KIND_CUES } from '../kind/cues';
 import type { Letter } from '../layout/letter';
+import { isConditional } from '../statements';
 
 const numberCue = (form: string) =>
   cue(/^\d/.test(form) ? `form ${form}` : form.toLowerCase().replace(/(\d)([a-z])$/, '$1 $2'));
@@ -27,12 +28,15 @@ export const ownFormsOf = (letter: Letter): string[] =>
 
 /** The application that the letter is about: the first one named, preferring the header to the text. */
 export function applicationOf(letter: Letter): string | undefined {
+  // Further down, a letter speaks of applications that the holder could make.
+  const opening = letter.passages.filter(({ isProse, text }) => isProse && /[a-z]/.test(text)).slice(0, 3);
   const named = APPLICATIONS.flatMap(({ form, number, name }) =>
     [...letter.find(number), ...letter.find(name).map((hit) => ({ ...hit, start: hit.start + 100 }))]
       .filter(
         ({ passage }) =>
           !passage.isSmallPrint && !passage.isItem && !(passage.isProse && NEXT_STEP_FORMS.includes(form)),
       )
+      .filter(({ passage }) => !passage.isProse || (opening.includes(passage) && !isConditional(passage.text)))
       .map(({ passage, start }) => ({ form, cost: passage.index * 1000 + start })),
   );
   return minBy(named, ({ cost }) => cost)?.form;

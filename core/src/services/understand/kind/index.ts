@@ -29,8 +29,12 @@ const IMMIGRATION_WORDS = cue(
   'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number',
 );
 
+/** What is left of a USCIS notice when the photo cuts off its letterhead. */
+const NOTICE_LABELS = [cue('^receipt number'), cue('^notice date')];
+
 export function recognise(letter: Letter, clues: Clues): Recognition {
-  const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length >= 2;
+  const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length > 0;
+  const isFromAgency = clues.sender.isOnLetterhead || NOTICE_LABELS.every((label) => letter.find(label).length);
   const scamSigns = isAboutImmigration ? scamSignsOf(letter) : [];
   const unsure = (kind: KindId, doubt: Doubt['reason'] = 'kind-unsure') => ({
     kind,
@@ -43,7 +47,9 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
 
   const scores = scoreKinds(letter, clues);
   const best = winnerOf(scores);
-  if (!best || best.points < ENOUGH) return unsure(clues.sender.isOnLetterhead ? 'unknown-notice' : 'not-a-notice');
+  if (!best || best.points < ENOUGH) return unsure(isFromAgency ? 'unknown-notice' : 'not-a-notice');
+  // Anyone can write about a letter; without a letterhead, only a letter's own title and words will do.
+  if (!clues.sender.offices.length && best.points < SURE + 1 && !isFromAgency) return unsure('not-a-notice');
   const kind = KIND_IDS.find((id) => id === best.id);
   if (!kind || kind === 'not-a-notice') return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
@@ -52,7 +58,6 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
 
   const rival = scores.find((score) => score !== best && !givesWay(score, best));
   const lead = best.points - (rival?.points ?? 0);
-  // Anyone can write about a letter; without a letterhead, only a letter's own title and words will do.
   const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
   if (best.points < needed || lead < SURE_LEAD) return unsure(kind);
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };

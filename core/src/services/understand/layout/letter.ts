@@ -47,9 +47,11 @@ export interface Page extends PageReading {
 
 // A full stop ends a sentence unless it closes an initial or a short form, as in "U.S. Embassy" or "Jan. 5".
 const SENTENCE_END =
-  /(?<!\b(?:[A-Za-z]|No|Mr|Mrs|Ms|Dr|St|Ste|Ave|Blvd|Rd|Rm|Apt|Rev|Sec|Dept|Hon|Esq|Inc|vs|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri)|^\d{1,2})[.!?]["”)]?(?= ?[A-Z][A-Za-z ]| \()|(?<=\b[ap]\. ?m)\.(?= (?:The|You|If|Please|This|That|We|Bring|It|Your)\b)/gi;
+  /(?<!\b(?:[A-Za-z]|No|Mr|Mrs|Ms|Dr|St|Ste|Ave|Blvd|Rd|Rm|Apt|Rev|Sec|Dept|Hon|Esq|Inc|vs|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri)|^\d{1,2})[.!?]["”)]?(?= ?[A-Z][A-Za-z ]| [01][a-z]| \()|(?<=\b[ap]\. ?m)\.(?= (?:The|You|If|Please|This|That|We|Bring|It|Your)\b)/gi;
 /** Work on a sentence grows with its length squared, so text with no full stops is cut into pieces. */
 const LONGEST_SENTENCE = /[^]{1,1000}/g;
+/** A small letter after a full stop, except those whose capital looks the same in a photo. */
+const GOES_ON = /^[a-z]|^ [abd-kmnqrty]/;
 const SMALL_PRINT = 0.88;
 
 export function layOut(pages: Page[]): Letter {
@@ -110,7 +112,7 @@ function runningTextSize(cells: Cell[]): number {
 function sentencesOf(paragraph: Strand): Strand[] {
   const ends = [...paragraph.text.matchAll(SENTENCE_END)]
     .map((match) => match.index + match[0].length)
-    .filter((end) => !/^ ?[a-z]/.test(paragraph.text.slice(end, end + 2)));
+    .filter((end) => !GOES_ON.test(paragraph.text.slice(end, end + 2)));
   return [0, ...ends]
     .map((start, i) => sliceStrand(paragraph, start, ends[i]))
     .flatMap((sentence) =>

@@ -73,7 +73,12 @@ function readsOn(group: Cell[], cell: Cell): boolean {
   const gap = (cell.box.x - rightOf(left.box)) / cell.box.height;
   if (ONLY_MARKER.test(left.text)) return gap < 5;
   if (STARTS_MARK.test(cell.text)) return gap < 6;
-  return gap < 14 && (ENDS_OPEN.test(left.text) || STARTS_LOWER_CASE.test(cell.text) || /^[.,;]/.test(cell.text));
+  // Two column headings can look like a sentence: "Admit until", "Visa issued".
+  const isHeading = /^[A-Z]\S*(?: \S+){0,2}$/.test(left.text) && group.length === 1 && !/\d/.test(cell.text);
+  return (
+    gap < 14 &&
+    ((ENDS_OPEN.test(left.text) && !isHeading) || STARTS_LOWER_CASE.test(cell.text) || /^[.,;]/.test(cell.text))
+  );
 }
 
 /** Whether `below` carries on the text of `above`, rather than starting something new. */

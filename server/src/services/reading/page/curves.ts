@@ -12,7 +12,7 @@ export interface Shape extends Curve {
 }
 
 const IS_TEXT = 0.3 * 255;
-const MEAN_FOR_A_LINE = 0.5 * 255;
+const MEAN_FOR_A_LINE = 0.4 * 255;
 const FEWEST_PIXELS = 10;
 /** The detector marks only a line's core; this is how far it was trained to shrink it. */
 const GROWTH = 1.5;

@@ -23,7 +23,7 @@ export async function recognise({ recognise: model, characters }: Models, image:
     const row = scores.subarray(step * characters.length, (step + 1) * characters.length);
     let best = 0;
     for (let i = 1; i < row.length; i++) if ((row[i] ?? 0) > (row[best] ?? 0)) best = i;
-    const confidence = row[best] ?? 0;
+    const confidence = best === 0 || best === space ? 0 : confidenceOf(row, best, characters);
     const along = strip.alongAt((step + 0.5) * COLUMNS_A_STEP);
     const last = found.at(-1);
     spaceScore = Math.max(spaceScore, row[space] ?? 0);
@@ -43,3 +43,14 @@ export async function recognise({ recognise: model, characters }: Models, image:
 }
 
 export const textOf = (characters: Character[]) => characters.map(({ text }) => text).join('');
+
+/** Whoever reads the text tells these apart by their place, so doubt between them is no doubt. */
+const LOOK_ALIKES = ['0Oo', '1lIi|'];
+
+/** A character that straddles two steps shares its score with "no character"; that is less of a doubt than a rival. */
+function confidenceOf(scores: Float32Array, best: number, characters: string[]): number {
+  const text = characters[best] ?? '';
+  const same = LOOK_ALIKES.find((group) => group.includes(text)) ?? text.toLowerCase() + text.toUpperCase();
+  const own = characters.reduce((sum, other, i) => (other && same.includes(other) ? sum + (scores[i] ?? 0) : sum), 0);
+  return Math.min(1, own + ((scores[0] ?? 0) + (scores.at(-1) ?? 0)) / 2);
+}
