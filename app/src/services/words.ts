@@ -12,7 +12,9 @@ export interface Wording {
 }
 
 // One import a language, so that the web app fetches only the one in use.
-const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {};
+const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {
+  es: () => import('../../locales/es'),
+};
 
 export async function loadWording(language: Language): Promise<Wording> {
   const loadAppWords = LOADERS[language] ?? (() => import('../../locales/en'));

@@ -5,7 +5,9 @@ import type { Language } from '../utils/languages';
 export type Words = typeof english;
 
 // One import a language, so that the web app fetches only the one in use.
-const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {};
+const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {
+  es: () => import('../../locales/es'),
+};
 
 export const loadWords = async (language: Language): Promise<Words> =>
   (await (LOADERS[language] ?? (() => import('../../locales/en')))()).default;
