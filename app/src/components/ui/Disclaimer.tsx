@@ -4,8 +4,9 @@ import { Text } from './Text';
 
 /** The quiet lines at the foot of anything that explains. */
 export function Disclaimer() {
-  const { language, words } = useWords();
-  const lines = [words.common.disclaimer, ...(language === 'en' ? [] : [words.common.modelTranslated])];
+  const { core, words } = useWords();
+  const isUnchecked = core.status.modelTranslated && !core.status.reviewedByPerson;
+  const lines = [words.common.disclaimer, ...(isUnchecked ? [words.common.modelTranslated] : [])];
   return (
     <Stack gap="sm">
       {lines.map((line) => (

@@ -19,6 +19,8 @@ const ABOUT_A_MISSING_DATE: Reason[] = [
   'date-role-unknown',
   'period-uncounted',
 ];
+/** On other kinds, the date that we could not read is one to act on, so an end date does not stand in for it. */
+const ABOUT_AN_END_DATE: KindId[] = ['cbp-i94', 'uscis-approval', 'uscis-receipt', 'parole-termination'];
 const EVENT_ROLES: DateFact['role'][] = ['hearing', 'biometrics', 'appointment'];
 /** The confidence of an answer whose every doubt the user has settled. */
 const SETTLED = 0.8;
@@ -75,8 +77,8 @@ export function withEditedDate(facts: Facts, id: string, { role, date, time }: D
 
 export function withAddedDate(facts: Facts, id: string, entry: DateEntry): Facts {
   // One date answers one doubt: a second unread date is still unread.
-  const answered =
-    entry.role === 'other' ? undefined : facts.doubts.find(({ reason }) => ABOUT_A_MISSING_DATE.includes(reason));
+  const canAnswer = entry.role === 'expiry' ? ABOUT_AN_END_DATE.includes(facts.kind) : entry.role !== 'other';
+  const answered = canAnswer ? facts.doubts.find(({ reason }) => ABOUT_A_MISSING_DATE.includes(reason)) : undefined;
   const added = { ...entry, id, printed: '', spot: answered?.spot, userEdited: true };
   return without({ ...facts, dates: [...facts.dates, added] }, (doubt) => doubt === answered);
 }
@@ -84,6 +86,10 @@ export function withAddedDate(facts: Facts, id: string, entry: DateEntry): Facts
 export function withoutDate(facts: Facts, id: string): Facts {
   const removed = facts.dates.find((date) => date.id === id);
   const dates = facts.dates.filter((date) => date !== removed);
-  const hasOneLeft = dates.filter(({ role }) => role === removed?.role).length === 1;
-  return without({ ...facts, dates }, ({ reason }) => reason === 'date-conflict' && hasOneLeft);
+  const rivals = dates.filter(({ role }) => role === removed?.role);
+  return without(
+    { ...facts, dates },
+    (doubt) =>
+      doubt.reason === 'date-conflict' && rivals.length === 1 && (isAt(doubt, removed) || isAt(doubt, rivals[0])),
+  );
 }

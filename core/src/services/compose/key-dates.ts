@@ -56,14 +56,14 @@ function sumInWords({ sum }: DateFact, words: Words): string[] {
   ].filter((note) => typeof note === 'string');
 }
 
-function passedInWords({ role, sum }: DateFact, { explanation: { passed } }: Words): KeyDate['passed'] {
+function passedInWords({ role, purpose, sum }: DateFact, { explanation: { passed } }: Words): KeyDate['passed'] {
   // A calculated date is the earliest reading, so the real one may still be ahead.
   if (sum) return { label: passed.maybeLabel, advice: passed.maybe };
   const advice = {
     hearing: passed.hearing,
     biometrics: passed.appointment,
     appointment: passed.appointment,
-    deadline: passed.deadline,
+    deadline: purpose === 'status-ends' ? passed.expiry : passed.deadline,
     expiry: passed.expiry,
   };
   return { label: passed.label, advice: (advice as Partial<Record<DateFact['role'], string>>)[role] };
