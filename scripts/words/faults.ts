@@ -24,6 +24,8 @@ function faultIn(text: string, english: string, language: Language): string | un
   if (found(text, /\{\w+\}/g) !== found(english, /\{\w+\}/g)) return 'has other placeholders than the English';
   if (found(text, NUMBERS) !== found(english, NUMBERS)) return 'has another phone or form number than the English';
   if (/(?![0-9])\p{Nd}/u.test(text)) return 'has digits other than 0 to 9';
+  const numbers: string[] = text.match(/\d+/g) ?? [];
+  if (english.match(/\d+/g)?.some((number) => !numbers.includes(number))) return 'lacks a number that the English has';
   if (letters && !new RegExp(`\\p{Script=${script}}`, 'u').test(text)) return `is not in ${script} script`;
   if (new RegExp(`(?![\\p{Script_Extensions=${script}}\\p{Script=Latin}\\p{Script=Common}])\\p{L}`, 'u').test(text))
     return 'has letters of another script';

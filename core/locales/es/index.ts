@@ -8,6 +8,5 @@ import kinds from './kinds.json';
 import links from './links.json';
 import rights from './rights.json';
 import status from './status.json';
-import status from './status.json';
 
 export default { calendar, chat, explanation, forms, glossary, items, kinds, links, rights, status };
