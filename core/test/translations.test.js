@@ -4,7 +4,7 @@ import { faultsOf } from '../../scripts/words/faults';
 import english from '../locales/en';
 import { formatDay, LANGUAGES, loadWords } from '../src';
 
-const TRANSLATED = LANGUAGES.filter((code) => code !== 'en' && existsSync(`core/locales/${code}`));
+const TRANSLATED = LANGUAGES.filter((code) => code !== 'en');
 
 test('the English of the screens and the catalogue predicts nothing', () => expect(faultsOf('en')).toEqual([]));
 
