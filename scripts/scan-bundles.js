@@ -6,9 +6,9 @@ const hostsIn = (file) =>
   [...readFileSync(file, 'utf8').matchAll(/(?:https?|wss?):\/\/((?:[\w-]+\.)+[a-z]{2,})/gi)].map(([, host]) => host);
 
 const EXPLAINED = {
-  "Official links, which are handed to the system's browser": hostsIn(
-    join(import.meta.dirname, '../core/data/links.json'),
-  ),
+  "Official links, which are handed to the system's browser": ['data/links.json', 'src/services/rights/index.ts']
+    .flatMap((file) => hostsIn(join(import.meta.dirname, '../core', file)))
+    .filter((host) => host.endsWith('.gov')),
   'Names of formats, never requested': ['www.w3.org', 'json-schema.org'],
   "Named in libraries' error messages and credits": [
     'bit.ly',
@@ -34,7 +34,7 @@ for (const folder of process.argv.slice(2)) {
       .filter((host) => !explained.has(host))
       .map((host) => `${file} names ${host}`),
   );
-  if (!files.length) faults.push(`${folder} holds no bundle`);
+  if (!files.some((file) => file.startsWith('_expo'))) faults.push(`${folder} holds no bundle`);
   if (faults.length) process.exitCode = 1;
   console.log(faults.join('\n') || `${folder}: every host is explained.`);
 }

@@ -6,6 +6,13 @@ import { createOutgoing } from '../src/utils/outgoing';
 import { readSettings } from '../src/utils/settings';
 import { pdfOf, watchedServer } from './support/watched-server';
 
+const LETTERHEAD = [
+  'U.S. Department of Homeland Security',
+  'U.S. Citizenship and Immigration Services',
+  'Request for Evidence',
+  'Receipt Number: IOE0912345678',
+];
+
 describe('the door out of the server', () => {
   test.each(['https://egov.uscis.gov', 'https://USCIS.GOV./x', 'https://store.army.mil'])(
     'it does not start with %s as a store',
@@ -46,7 +53,7 @@ describe('a running server', () => {
 
   test('no link in a letter is followed or offered', async () => {
     const link = 'http://127.0.0.1:9/pay';
-    const lines = ['U.S. Citizenship and Immigration Services', `Confirm your case today at ${link}`];
+    const lines = [...LETTERHEAD, `You must go to ${link} and confirm your case today.`];
     const { status, body } = await server.explain([await pdfOf(lines, { link })]);
     expect(status).toBe(200);
     expect(JSON.stringify(body.facts.lines)).toContain(link);
@@ -57,7 +64,7 @@ describe('a running server', () => {
   test("nothing of a guest's letter, question, id or address reaches a file or the log", async () => {
     const [word, id, address] = [`MARKER${Date.now()}`, randomUUID(), '203.0.113.77'];
     const headers = { 'x-forwarded-for': address };
-    const letter = await pdfOf(['U.S. Citizenship and Immigration Services', `This letter is about ${word} today.`]);
+    const letter = await pdfOf([...LETTERHEAD, `This letter is about ${word} today.`]);
     const photo = Buffer.concat([await readFile('samples/removal-order.jpg'), Buffer.from(word)]);
 
     const { body: notice } = await server.explain([letter], { id, headers });
