@@ -17,6 +17,7 @@ const EXPLAINED = {
     'docs.swmansion.com',
     'emscripten.org',
     'expo.dev',
+    'expo.fyi',
     'github.com',
     'naver.github.io',
     'react.dev',
@@ -24,6 +25,9 @@ const EXPLAINED = {
     'redux-toolkit.js.org',
     'redux.js.org',
   ],
+  "NetInfo's default check, which services/network points at our backend": ['clients3.google.com'],
+  'Push registration, which lint forbids': ['exp.host'],
+  'Assets when running inside Expo Go, never in a built app': ['classic-assets.eascdn.net'],
 };
 const explained = new Set(Object.values(EXPLAINED).flat());
 

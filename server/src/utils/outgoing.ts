@@ -1,10 +1,8 @@
 // The only place where the server makes an HTTP request.
 
-const GOVERNMENT_HOST = /(^|\.)(gov|mil|fed\.us)(\.[a-z]{2})?\.?$/i;
+import { isGovernmentHost } from '@notice/core';
 
 export type Outgoing = (url: URL, init?: RequestInit) => Promise<Response>;
-
-export const isGovernmentHost = (host: string) => GOVERNMENT_HOST.test(host);
 
 /** Reaches the origins that the operator configured and no other, not even by a redirect. */
 export function createOutgoing(configuredUrls: string[], transport: typeof fetch = fetch): Outgoing {

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
+import { isGovernmentHost } from '@notice/core';
 import { z } from 'zod';
-import { isGovernmentHost } from './outgoing';
 
 export type Environment = Record<string, string | undefined>;
 

@@ -28,4 +28,4 @@ export function isOfficialUrl(url: string, allowList: AllowList = DEFAULT_ALLOW_
 }
 
 /** A host that the app and the server must never connect to. */
-export const isGovernmentHost = (host: string) => /(?:^|\.)(?:gov|mil)\.*$/i.test(host);
+export const isGovernmentHost = (host: string) => /(?:^|\.)(?:gov|mil|fed\.us)(?:\.[a-z]{2})?\.*$/i.test(host);
