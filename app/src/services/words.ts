@@ -13,6 +13,8 @@ export interface Wording {
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {
+  hi: () => import('../../locales/hi'),
+  ht: () => import('../../locales/ht'),
   es: () => import('../../locales/es'),
 };
 

@@ -6,6 +6,8 @@ export type Words = typeof english;
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {
+  hi: () => import('../../locales/hi'),
+  ht: () => import('../../locales/ht'),
   es: () => import('../../locales/es'),
 };
 
