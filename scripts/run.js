@@ -40,6 +40,8 @@ function whenChanged(stamp, inputs, work) {
 }
 
 function install() {
+  // An install from a git URL has just put the packages in place.
+  if (env.npm_lifecycle_event === 'prepare' && fs.existsSync('node_modules/.package-lock.json')) return;
   // The last two undo what an outer `npm pack --dry-run` or `npm install -g` passes down.
   const flags = [
     '--ignore-scripts',

@@ -17,7 +17,7 @@ afterEach(async () => expect((await server.explain([pdf])).body.keyDates[0].kind
 test('50 uploads at once each get the same answer or are told when to come back', async () => {
   const { body: alone } = await server.explain([photo]);
   const replies = await Promise.all(Array.from({ length: 50 }, () => server.explain([photo])));
-  expect(replies.map(({ status }) => status)).toContain(200);
+  expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200, 503]));
   for (const { status, body, headers } of replies)
     if (status === 200) expect(body.keyDates).toEqual(alone.keyDates);
     else expect([status, body.code, headers.has('retry-after')]).toEqual([503, 'busy', true]);
@@ -54,11 +54,22 @@ test('a 1 MB question is refused', async () => {
   expect([400, 413]).toContain((await server.request('POST', '/notices/letter/chat', { json })).status);
 });
 
-test('a client that stalls in mid-upload is cut off', async () => {
-  const headers = { 'content-type': 'multipart/form-data; boundary=b' };
-  const upload = httpRequest(`${server.url}/notices/letter/explain`, { method: 'POST', headers });
+function unfinishedUpload(moreHeaders) {
+  const headers = { 'content-type': 'multipart/form-data; boundary=b', ...moreHeaders };
+  const upload = httpRequest(`${server.url}/notices/letter/explain`, { method: 'POST', headers, agent: false });
   upload.write('--b\r\ncontent-disposition: form-data; name="pages"; filename="page"\r\n\r\nhalf');
-  const [error] = await once(upload, 'error');
+  return upload;
+}
+
+test('an upload that announces too much is refused before it is sent', async () => {
+  const upload = unfinishedUpload({ 'content-length': 1024 ** 3 });
+  const [response] = await once(upload, 'response');
+  response.destroy();
+  expect(response.statusCode).toBe(413);
+});
+
+test('a client that stalls in mid-upload is cut off', async () => {
+  const [error] = await once(unfinishedUpload(), 'error');
   expect(error.code).toBe('ECONNRESET');
 });
 

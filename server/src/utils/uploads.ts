@@ -15,6 +15,17 @@ export interface UploadedFile {
 
 let heldBytes = 0;
 
+const tooLarge = (file?: number) =>
+  new ApiError(413, 'too-large', `A file may have ${MAX_FILE_MEGABYTES} MB, and a letter ${MAX_TOTAL_MEGABYTES} MB.`, {
+    file,
+  });
+
+function checkRoom(inThisRequest: number, inAllRequests: number) {
+  if (inThisRequest > MAX_TOTAL_MEGABYTES * MEGABYTE) throw tooLarge();
+  if (inAllRequests > MAX_HELD_MEGABYTES * MEGABYTE)
+    throw new ApiError(503, 'busy', 'Too many uploads are under way.', { retryAfterSeconds: BUSY_SECONDS });
+}
+
 /** Reads a multipart form into memory, where it counts until the reply has gone. Nothing touches the disk. */
 export async function readForm({ request, raw: response }: FastifyReply, maxFiles: number) {
   if (!request.isMultipart()) throw new ApiError(415, 'invalid-request', 'Send the pages as multipart/form-data.');
@@ -34,13 +45,8 @@ export async function readForm({ request, raw: response }: FastifyReply, maxFile
       if (isOver) throw new Error('The client has gone.');
       total += chunk.length;
       heldBytes += chunk.length;
-      if (total - before > MAX_FILE_MEGABYTES * MEGABYTE || total > MAX_TOTAL_MEGABYTES * MEGABYTE) {
-        const message = `A file may have ${MAX_FILE_MEGABYTES} MB, and a letter ${MAX_TOTAL_MEGABYTES} MB.`;
-        throw new ApiError(413, 'too-large', message, { file: files.length + 1 });
-      }
-      if (heldBytes > MAX_HELD_MEGABYTES * MEGABYTE) {
-        throw new ApiError(503, 'busy', 'Too many uploads are under way.', { retryAfterSeconds: BUSY_SECONDS });
-      }
+      if (total - before > MAX_FILE_MEGABYTES * MEGABYTE) throw tooLarge(files.length + 1);
+      checkRoom(total, heldBytes);
       chunks.push(chunk);
     }
     return Buffer.concat(chunks);
@@ -48,6 +54,9 @@ export async function readForm({ request, raw: response }: FastifyReply, maxFile
 
   request.socket.setTimeout(STALLED_AFTER_MS);
   try {
+    // An upload that announces its size is refused before any of it is held.
+    const announced = Number(request.headers['content-length'] ?? 0);
+    checkRoom(announced, heldBytes + announced);
     const limits = { fileSize: Infinity, files: maxFiles + 1, fields: 10, fieldSize: 1000 };
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') fields.set(part.fieldname, part.value);

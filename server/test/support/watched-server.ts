@@ -15,7 +15,16 @@ export async function watchedServer() {
 
   const [watchdog, command] = ['watchdog.cjs', 'command.ts'].map((file) => join(import.meta.dirname, file));
   const child = spawn(process.execPath, ['--require', watchdog, '--import', 'tsx', command, 'serve'], {
-    env: { PATH: process.env.PATH, DATA_DIR, TMPDIR, WEB_DIR, PORT: '0', WORKERS: '2', TRUST_PROXY: '127.0.0.1' },
+    env: {
+      PATH: process.env.PATH,
+      DATA_DIR,
+      TMPDIR,
+      WEB_DIR,
+      PORT: '0',
+      WORKERS: '2',
+      MAX_QUEUED: '4',
+      TRUST_PROXY: '127.0.0.1',
+    },
   });
   const closed = once(child, 'close');
   let log = '';
