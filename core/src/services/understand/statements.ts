@@ -10,7 +10,8 @@ const CONDITION = cue(
   'should (you|the|we|a)',
   '(failure|failing) to',
   'otherwise',
-  '^(when|once|until|after|before) (you|your|we|the|a|an|this|it|uscis)',
+  '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
+  '^(after|before) (you|your)',
   '(anyone|someone|people|those|persons?|aliens?|applicants?|respondents?) (who|that|whose)',
   '^(a person|an alien|anyone|someone|any)',
 );

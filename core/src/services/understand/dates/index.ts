@@ -84,7 +84,7 @@ export async function datesOf(
     !all.some(isEvent) &&
     letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint);
   const doubts = [...printed.doubts, ...counted.doubts];
-  if (!doubts.length) doubts.push(...doubtsAbout(all, letter, dateToBeSet || hasWon ? NO_CUES : cues));
+  if (!doubts.length) doubts.push(...doubtsAbout(all, letter, mentions, dateToBeSet || hasWon ? NO_CUES : cues));
   return {
     dates: all.map((date, i) => ({ id: `date-${i + 1}`, ...date })),
     periods: [...counted.periods, ...quoted.map(asQuoted)],

@@ -6,7 +6,8 @@ import type { Letter } from '../layout/letter';
 import { emptyDateSpots, likelyDateSpot, spotAround } from './gaps';
 import { setsADuty } from './periods';
 import type { FoundDate } from './printed';
-import { looseTimes } from './times';
+import type { Mention } from './mentions';
+import { looseTimes, orphanTime } from './times';
 
 const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
 export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
@@ -31,7 +32,7 @@ const APPEAL_KEPT = cue('reserved|reserves|kept');
 const OPEN_ENDED = /\bD\/S\b|duration of status/i;
 
 /** What is missing or at odds, once every date has its role. */
-export function doubtsAbout(dates: FoundDate[], letter: Letter, cues: KindCues): Doubt[] {
+export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mention[], cues: KindCues): Doubt[] {
   const events = dates.filter(isEvent);
   const [looseTime] = looseTimes(letter);
   const needs = needOf(letter, cues);
@@ -41,6 +42,8 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, cues: KindCues):
     return [{ reason: 'date-missing', spot: emptySpot ?? besideTime ?? likelyDateSpot(letter, NEEDS[needs].lead) }];
   }
   if (emptySpot) return [{ reason: 'date-missing', spot: emptySpot }];
+  const orphan = cues.event && events.every(({ time }) => time) && orphanTime(letter, mentions);
+  if (orphan && needs) return [{ reason: 'date-missing', spot: spotAround(orphan.strand) }];
   // Two days for one hearing: one of them was moved, and the letter's words did not say which.
   if (unique(events.map(({ role }) => role)).length < events.length)
     return [{ reason: 'date-conflict', spot: events[1]?.spot }];

@@ -67,6 +67,10 @@ export async function printedDates(
 function settleRoles(placed: Placed[], { cues }: Setting) {
   const dayHas = (role: Role, { mention }: Placed) =>
     mention.date !== undefined && placed.some((other) => other.role === role && other.mention.date === mention.date);
+  // Beside "Admit until" or "Valid to", a bare "Expiration date" is that of a passport or of the form itself.
+  const isGeneric = ({ mention }: Placed) => /expir/i.test(mention.labels[0] ?? '');
+  const expiries = placed.filter(({ role }) => role === 'expiry');
+  if (!expiries.every(isGeneric)) for (const one of expiries.filter(isGeneric)) one.role = 'history';
   for (const one of placed) {
     // A letter repeats a date in its text, often with fewer words around it.
     const known = (['cancelled', 'event', 'deadline', 'expiry'] as const).find((role) => dayHas(role, one));

@@ -70,7 +70,9 @@ function isFormStamp({ before, passage, labels }: Mention, letter: Letter): bool
   if (passage.isProse) return wording.FORM_STAMP.test(before) && /OMB|\bRev\b|edition/i.test(before);
   const lines = letter.passages.slice(Math.max(0, passage.index - 3), passage.index);
   return (
-    wording.FORM_STAMP.test(before) || (/expir/i.test(labels[0] ?? '') && lines.some(({ text }) => /\bOMB/i.test(text)))
+    wording.FORM_STAMP.test(before) ||
+    (/expir|^date/i.test(labels[0] ?? '') &&
+      [...lines, passage].some(({ text }) => /\b[O0]MB|MB ?(?:No|Control|#)/i.test(text)))
   );
 }
 

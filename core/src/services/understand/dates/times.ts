@@ -86,7 +86,20 @@ function timeInTable({ passage, labels }: Mention, letter: Letter): FoundTime | 
     .find(Boolean);
 }
 
-/** Times of day that stand with no date: where a date was hidden, or where an event's time was not paired. */
+const SIDE_TIME = cue(
+  'arriv(e|al)|doors?|check in|hours|before|after|between|until|by|call|closes?|late|registration|seated|sent|printed',
+);
+
+/** A time of day that no date claims, and that is not about arriving early: its date was hidden. */
+export function orphanTime(letter: Letter, mentions: Mention[]): FoundTime | undefined {
+  const claimed = mentions.map((mention) => timeFor(mention, letter)?.time);
+  return letter.passages
+    .filter((passage) => !passage.isSmallPrint && hasNoDate(passage) && !SIDE_TIME.test(passage.text))
+    .map((passage) => firstTime(passage, false))
+    .find((found) => found?.time !== undefined && !claimed.includes(found.time));
+}
+
+/** Every time of day outside the small print. */
 export function looseTimes(letter: Letter): FoundTime[] {
   return letter.passages.flatMap((passage) => (passage.isSmallPrint ? [] : (firstTime(passage, false) ?? [])));
 }

@@ -48,6 +48,7 @@ export const FORMER = cue(
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|superseded|replaces|supersedes|instead of|rather than)',
   '(told|asked) you to',
+  '(notice|letter) (which|that) set',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
 );
 export const CURRENT = cue(

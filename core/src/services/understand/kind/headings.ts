@@ -18,7 +18,7 @@ export interface Title {
 const TYPE_LABEL =
   /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
 const LISTS_OTHER_PAPERS = cue(
-  '^(enclosures?|encl|enclosed|attachments?|cc|see)',
+  '^(enclosures?|encl|enclosed|attachments?|cc|see|document)',
   '^(if|what|how|why|when|this is not|not a)',
 );
 
@@ -41,14 +41,13 @@ export function headingsOf(letter: Letter): Heading[] {
     }
     const isAtTop = passage.page === firstPage && passage.index < bodyStart;
     const weight = (isAtTop ? 0.8 : 0.4) + (standsOut(passage) ? 0.2 : 0);
-    if (passage.isItem && !passage.isTicked) return [];
+    // Tables print their labels small: "Receipt" there heads a number, not the letter.
+    if ((passage.isItem && !passage.isTicked) || (passage.size < 0.9 && !passage.text.includes(' '))) return [];
     // "Denial - Form I-485" holds a title of its own before the dash.
     const parts = passage.text.split(/ ?[|:(–—] ?| - /);
     const below = neighbour(letter, passage, 'below');
     const wrapped =
-      below && !below.isProse && Math.abs(below.size / passage.size - 1) < 0.15
-        ? [`${passage.text} ${below.text}`]
-        : [];
+      below && !below.isProse && Math.abs(below.size / passage.size - 1) < 0.3 ? [`${passage.text} ${below.text}`] : [];
     return [passage.text, ...(parts.length > 1 ? parts : []), ...wrapped].map((text) => ({
       letters: squash(text),
       weight,

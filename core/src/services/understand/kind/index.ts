@@ -70,7 +70,13 @@ function winnerOf(scores: Score[]): Score | undefined {
   for (const score of scores.slice(1)) {
     const isNear = best && score.points >= Math.max(ENOUGH, best.points - HEAD_START);
     // A plain title outranks what the body recalls of other letters.
-    if (best && isNear && beats(score, best) && (score.titled >= best.titled || isOutcome(score))) best = score;
+    if (
+      best &&
+      isNear &&
+      beats(score, best) &&
+      (score.titled > best.titled || (score.isStated && (score.titled === best.titled || isOutcome(score))))
+    )
+      best = score;
   }
   return best;
 }

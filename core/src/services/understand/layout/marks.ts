@@ -10,8 +10,9 @@ export interface Chosen extends Strand {
 }
 
 const ANY_MARK = new RegExp(`[${Object.values(MARK).join('')}]`, 'g');
+const SHORT_OPTION = 3;
 const TYPED_TICK = /[[(] ?[xX✓✔] ?[\])]/g;
-const TYPED_EMPTY = /\[[ _]{0,3}\]|\([ _]{1,3}\)/g;
+const TYPED_EMPTY = /\[[ _]{0,3}\]|\([ _]{0,3}\)/g;
 
 /** Turns boxes typed as `[X]` or `( )` into marks, keeping every character's position. */
 export const withTypedMarks = (text: string) =>
@@ -21,7 +22,9 @@ export const withTypedMarks = (text: string) =>
 
 /** The paragraph as it was filled in: `Asylum was ☐ granted ☒ denied` becomes `Asylum was denied`. */
 export function chosenText(paragraph: Strand): Chosen {
-  const marks = [...paragraph.text.matchAll(ANY_MARK)];
+  const seen = [...paragraph.text.matchAll(ANY_MARK)];
+  // Choices come in rows or lead a line. One box after a word is a misread letter, and must not hide what follows.
+  const marks = seen.length === 1 && /[A-Za-z] ?$/.test(paragraph.text.slice(0, seen[0]?.index)) ? [] : seen;
   const kept = [sliceStrand(paragraph, 0, marks[0]?.index)];
   const unclear: string[] = [];
   const rejected: string[] = [];
@@ -29,7 +32,8 @@ export function chosenText(paragraph: Strand): Chosen {
   marks.forEach((mark, i) => {
     const start = mark.index + 1;
     const next = marks[i + 1]?.index;
-    const end = next ?? (i === 0 && leadsParagraph ? undefined : endOfLastOption(paragraph.text, start));
+    const before = i ? paragraph.text.slice((marks[i - 1]?.index ?? 0) + 1, mark.index) : '';
+    const end = next ?? (i === 0 && leadsParagraph ? undefined : endOfLastOption(paragraph.text, start, before));
     const option = sliceStrand(paragraph, start, end);
     if (mark[0] === MARK.ticked) kept.push(option);
     else (mark[0] === MARK.unclear ? unclear : rejected).push(option.text);
@@ -43,12 +47,18 @@ export function chosenText(paragraph: Strand): Chosen {
   };
 }
 
-/** The last choice in a row ends with its sentence, or after a word or two where the sentence goes on without it. */
-function endOfLastOption(text: string, start: number): number | undefined {
+/** The last choice in a row ends with its sentence or, where the sentence goes on, after as many words as the one before. */
+function endOfLastOption(text: string, start: number, before: string): number | undefined {
   const rest = text.slice(start);
-  if (/^\s*[A-Z][a-z]+ \w+ \w+ /.test(rest)) return undefined;
-  const length = /^\s*(?:[a-z-]+ ){0,2}?[a-z-]+(?= (?:hearing|on|because|at|and the)\b)|^[^.;]*(?=[.;])/i.exec(
-    rest,
-  )?.[0].length;
-  return length === undefined ? undefined : start + length;
+  const sentence = /^[^]*?(?=[.;](?:\s|$))/.exec(rest)?.[0] ?? rest;
+  const count = before.trim().split(/\s+/).length;
+  const words = [...sentence.matchAll(/\S+/g)];
+  const last = words[count - 1];
+  const goesOn =
+    before.trim() &&
+    count <= SHORT_OPTION &&
+    words.length > count + SHORT_OPTION &&
+    !/^\W*(?:the )?respondent (?:is|was|shall|may)/i.test(rest);
+  if (goesOn && last) return start + last.index + last[0].length;
+  return /^\s*[A-Z][a-z]+ \w+ \w+ /.test(rest) ? undefined : start + sentence.length;
 }

@@ -90,7 +90,12 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   if (LABEL_ENDS_OPEN.test(above.text) && gap < 0.6 && !/\d/.test(below.text)) return true;
   if (ENDS_INSIDE_DATE.test(above.text) && /^(?:\d|[AP]\.?M\b|[A-Z][a-z]+\.? \d)/.test(below.text)) return true;
   if (above.text.length < FULL_LINE || above.text.endsWith(':') || gap > 0.8) return false;
-  if (STARTS_LABEL.test(below.text) || below.box.x - above.box.x > 4 * height) return false;
+  if (
+    (/^\d/.test(above.text) && /^\d/.test(below.text)) ||
+    STARTS_LABEL.test(below.text) ||
+    below.box.x - above.box.x > 4 * height
+  )
+    return false;
 
   // A line that stops short of the margin, with room for the next word, was ended on purpose.
   const column = [...nearby, below].filter(({ box }) => Math.abs(box.x - above.box.x) < 3 * height);

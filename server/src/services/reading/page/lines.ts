@@ -85,7 +85,7 @@ function isLetter(piece: Piece, x: number, side: number): boolean {
   const within = near(0.55);
   const isInWord = near(1.4).length > within.length;
   // A box never hangs on to the end of a word.
-  if (within.length && near(1.3).some((glyph) => glyph.x < x - 0.55 * side)) return true;
+  if (near(within.length ? 1.5 : 1.15).some((glyph) => glyph.x < x - 0.55 * side)) return true;
   return within.some(({ text, confidence }) =>
     /[xXO0D]/.test(text) ? isInWord && confidence > 0.8 : confidence > (isInWord ? 0.5 : 0.9),
   );

@@ -1,3 +1,4 @@
+import { MARK } from '@notice/core';
 import type { Models } from '../model/sessions';
 import type { Grey } from '../pixels';
 import { COLUMNS_A_STEP, type Cut, stripOf } from './strip';
@@ -12,6 +13,8 @@ export interface Character {
 /** The model was trained mostly on Chinese and is shy of spaces: this faint a sign of one is enough. */
 const SIGN_OF_A_SPACE = 0.015;
 
+const BOXES: string[] = [MARK.empty, MARK.ticked];
+
 export async function recognise({ recognise: model, characters }: Models, image: Grey, cut: Cut): Promise<Character[]> {
   const strip = stripOf(image, cut);
   const scores = await model(strip);
@@ -21,11 +24,15 @@ export async function recognise({ recognise: model, characters }: Models, image:
   let spaceScore = 0;
   for (let step = 0; step * characters.length < scores.length; step++) {
     const row = scores.subarray(step * characters.length, (step + 1) * characters.length);
+    const last = found.at(-1);
+    // A square D or O can pass for a box, but a box never hangs on to a word.
+    const isInWord = last !== undefined && /[A-Za-z]/.test(last.text) && spaceScore <= SIGN_OF_A_SPACE;
     let best = 0;
-    for (let i = 1; i < row.length; i++) if ((row[i] ?? 0) > (row[best] ?? 0)) best = i;
+    for (let i = 1; i < row.length; i++) {
+      if ((row[i] ?? 0) > (row[best] ?? 0) && !(isInWord && BOXES.includes(characters[i] ?? ''))) best = i;
+    }
     const confidence = best === 0 || best === space ? 0 : confidenceOf(row, best, characters);
     const along = strip.alongAt((step + 0.5) * COLUMNS_A_STEP);
-    const last = found.at(-1);
     spaceScore = Math.max(spaceScore, row[space] ?? 0);
     if (best !== 0 && best !== space) {
       // A character lasts for several steps; only a pause or another character ends it.
