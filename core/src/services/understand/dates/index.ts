@@ -52,7 +52,7 @@ export async function datesOf(
 ): Promise<DateFacts> {
   const cues = KIND_CUES[kind] ?? NO_CUES;
   const mentions = mentionsOf(letter);
-  const letterDate = letterDateOf(mentions, today);
+  const letterDate = letterDateOf(letter, mentions, today);
   const printed = await printedDates(
     mentions,
     letterDate,

@@ -1,8 +1,9 @@
 import { addDays, type Day } from '../../../utils/calendar';
 import { cue } from '../../../utils/cue';
 import { minBy } from '../../../utils/lists';
+import type { Letter } from '../layout/letter';
 import type { Mention } from './mentions';
-import { findTimes } from './parse-time';
+import { timeFor } from './times';
 
 const OWN_DATE = cue(
   '(notice|letter|decision|order|rfe|issue|mailing) date$',
@@ -12,7 +13,7 @@ const OWN_DATE = cue(
 const ISSUED = cue('^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( on)?$');
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');
 const DECIDED = cue(
-  '(decision|order) ~ (entered|issued|rendered|dated)( on)?$',
+  '(this|oral) (decision|order) ~ (entered|issued|rendered|dated)( on)?$',
   '(came before the court|so ordered|done and ordered|signed) ~ (on|this)( the)?$',
   '^(dated|ordered) this$',
 );
@@ -27,8 +28,11 @@ const DAYS_AHEAD = 10;
 const HEAD_OF_PAGE = 0.3;
 
 /** The letter's own date, against which other dates are past or future and from which periods run. */
-export function letterDateOf(mentions: Mention[], today: Day): Mention | undefined {
+export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): Mention | undefined {
   const firstPage = mentions[0]?.passage.page;
+  // An email's header gives the time that it was sent.
+  const isEmail = letter.passages.slice(0, 5).some(({ text }) => /^From:/.test(text));
+  const isTimed = (mention: Mention) => !isEmail && timeFor(mention, letter) !== undefined;
   const rankOf = (mention: Mention): number => {
     const { labels, passage, before, after, date } = mention;
     const [label = ''] = labels;
@@ -36,9 +40,8 @@ export function letterDateOf(mentions: Mention[], today: Day): Mention | undefin
     if (date && date > addDays(today, DAYS_AHEAD)) return Infinity;
     const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
-    if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
-    if (isAtHead && !/[a-z]{2}/i.test(before + after) && !findTimes(after).length && !NAMES_ANOTHER_DATE.test(label))
-      return 2;
+    if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels) && !isTimed(mention)) return isAtHead ? 1 : 3;
+    if (isAtHead && !/[a-z]{2}/i.test(before + after) && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return 2;
     if (DECIDED.test(before)) return 4;
     return labels.some((text) => SERVED.test(text)) ? 5 : Infinity;
   };
@@ -50,7 +53,7 @@ const NAMES_ANOTHER_DATE = cue(
   'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
   '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',
   'date (and|of) (time|hearing|interview|appointment)',
-  'charging document',
+  'charging document|reported|next',
 );
 
 /** A neighbouring cell's label is not this date's when a nearer label already names another date. */

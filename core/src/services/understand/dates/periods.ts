@@ -90,7 +90,7 @@ function purposeOf(before: string, after: string): DateFact['purpose'] {
   const purpose =
     lastCue(PURPOSES, before) ??
     (Object.keys(PURPOSES) as (keyof typeof PURPOSES)[]).find((id) => PURPOSES[id].test(after));
-  return purpose ?? (/\b(?:must|have|has to|due|final decision)\b/i.test(sentence) ? 'respond' : undefined);
+  return purpose ?? (/\b(?:must|have|has to|due|final decision|is allowed)\b/i.test(sentence) ? 'respond' : undefined);
 }
 
 function anchorOf(after: string): ActionPeriod['anchor'] {

@@ -77,6 +77,12 @@ function settleRoles(placed: Placed[], { cues }: Setting) {
     if (one.role === 'unknown' && known) one.role = known;
     if (one.role === 'event' && !one.time && dayHas('cancelled', one)) one.role = 'cancelled';
   }
+  // A log of check-ins lists every date that was once the next. The newest counts.
+  const logged = placed.filter(
+    ({ role, mention }) => role === 'event' && /next/i.test(mention.labels.join(' ')) && !mention.passage.isProse,
+  );
+  for (const one of logged)
+    if (logged.some(({ mention }) => (mention.date ?? '') > (one.mention.date ?? '9'))) one.role = 'history';
   // "Report on or before 4 March" is the appointment of a letter that has no other.
   if (cues.needs === 'event' && !placed.some(({ role }) => role === 'event')) {
     const report = placed.find(

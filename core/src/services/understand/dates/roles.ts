@@ -21,7 +21,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   const { date, before, passage } = mention;
   const lead = leadOf(mention);
   // A browser's print stamp has a time of day too.
-  const isExpected = hasTime && setting.cues.event !== undefined;
+  const isExpected = hasTime && (setting.cues.event !== undefined || passage.isProse);
   if (isFormStamp(mention, setting.letter)) return 'history';
   if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) return 'expiry';
   if (
@@ -39,6 +39,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
     (wording.LEADS.history.test(before) && SERVED.test(before))
   )
     return 'history';
+  if (lead === 'deadline' && setting.cues.needs === 'expiry') return 'expiry';
   if (lead === 'deadline')
     return isOtherPartys(mention, setting.letter)
       ? 'history'

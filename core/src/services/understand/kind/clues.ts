@@ -9,8 +9,8 @@ export interface Clues {
   application?: string;
 }
 
-export const cluesOf = (letter: Letter): Clues => ({
-  sender: senderOf(letter),
-  forms: ownFormsOf(letter),
-  application: applicationOf(letter),
-});
+export function cluesOf(letter: Letter): Clues {
+  const sender = senderOf(letter);
+  const application = sender.offices.includes('asylum-office') ? 'I-589' : applicationOf(letter);
+  return { sender, forms: ownFormsOf(letter), application };
+}

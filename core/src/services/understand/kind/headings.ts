@@ -42,7 +42,11 @@ export function headingsOf(letter: Letter): Heading[] {
     const isAtTop = passage.page === firstPage && passage.index < bodyStart;
     const weight = (isAtTop ? 0.8 : 0.4) + (standsOut(passage) ? 0.2 : 0);
     // Tables print their labels small: "Receipt" there heads a number, not the letter.
-    if ((passage.isItem && !passage.isTicked) || (passage.size < 0.9 && !passage.text.includes(' '))) return [];
+    if (
+      (passage.isItem && !passage.isTicked) ||
+      (!passage.text.includes(' ') && (passage.size < 0.9 || !standsOut(passage)))
+    )
+      return [];
     // "Denial - Form I-485" holds a title of its own before the dash.
     const parts = passage.text.split(/ ?[|:(–—] ?| - /);
     const below = neighbour(letter, passage, 'below');

@@ -59,7 +59,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const rival = scores.find((score) => score !== best && !givesWay(score, best));
   const lead = best.points - (rival?.points ?? 0);
   const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
-  if (best.points < needed || lead < SURE_LEAD) return unsure(kind);
+  if (!best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }
 

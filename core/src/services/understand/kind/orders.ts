@@ -20,7 +20,7 @@ export const isCheckBoxOrder = (letter: Letter) => offersOutcome(letter.rejected
 
 /** An outcome counts only if no other is stated or may be ticked, and on a form only if its own box is ticked. */
 export function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boolean {
-  if (hasUnreadChoices(letter)) return false;
+  if (!best.isNamed || hasUnreadChoices(letter)) return false;
   if (scores.some((score) => score !== best && isOutcome(score) && score.isStated && !beats(best, score))) return false;
   const statements = (KIND_CUES[best.id]?.says ?? []).flatMap((statement) => statementsOf(letter, statement));
   return !isCheckBoxOrder(letter) || best.titled > 0 || statements.some(({ passage }) => passage.isTicked);

@@ -2,7 +2,8 @@ import type { Letter } from '../layout/letter';
 import { statementsOf } from '../statements';
 import type { Clues } from './clues';
 import { KIND_CUES, type KindCues } from './cues';
-import { headingsOf, titleStrength } from './headings';
+import { type Heading, headingsOf, titleStrength } from './headings';
+import { likenessOf } from './likeness';
 import { senderFit } from './sender';
 
 export interface Score {
@@ -11,9 +12,13 @@ export interface Score {
   /** The letter states, outside its small print, what this kind states. */
   isStated: boolean;
   titled: number;
+  /** A title, form number or statement names the kind; the rest is only resemblance. */
+  isNamed: boolean;
 }
 
-const POINTS = { title: 7, form: 5, application: 3, statement: 4, furtherStatement: 1.5, hint: 0.7 };
+const POINTS = { title: 7, form: 5, application: 3, statement: 4, furtherStatement: 1.5, hint: 0.7, likeness: 4.5 };
+/** A letter this like a kind's examples gets all the points for likeness, unless it is more like another's. */
+const PLAIN_LIKENESS = 0.16;
 const SENDER_POINTS = { same: 2, possible: 0.5, other: -6 };
 const SMALL_PRINT_SHARE = 0.3;
 const MOST_HINTS = 3;
@@ -27,35 +32,48 @@ const hasFewKinds = ({ senders }: KindCues) =>
 /** The evidence for every kind, the best first. */
 export function scoreKinds(letter: Letter, clues: Clues): Score[] {
   const headings = headingsOf(letter);
-  const own = new Map(
-    Object.entries(KIND_CUES).map(([id, cues]) => {
-      const fit = senderFit(clues.sender, cues.senders);
-      const titled = titleStrength(cues.titles, headings);
-      const stated = statementPoints(letter, cues);
-      const hints = cues.hints.filter((hint) => letter.find(hint).some(({ passage }) => !passage.isSmallPrint));
-      const points =
-        titled * POINTS.title +
-        stated +
-        Math.min(MOST_HINTS, hints.length) * POINTS.hint +
-        (cues.forms.some((form) => clues.forms.includes(form)) ? POINTS.form : 0) +
-        (cues.applications.includes(clues.application ?? '') ? POINTS.application : 0);
-      return [
-        id,
-        {
-          points,
-          titled,
-          isStated: stated >= POINTS.statement,
-          sender: cues.senders.length ? SENDER_POINTS[fit] + (fit === 'same' && hasFewKinds(cues) ? 1 : 0) : 0,
-        },
-      ];
-    }),
-  );
+  const own = new Map(Object.entries(KIND_CUES).map(([id, cues]) => [id, ownEvidence(letter, cues, headings, clues)]));
+  const likeness = likenessOf(letter);
+  const fits = (id: string) => !KIND_CUES[id] || senderPoints(KIND_CUES[id], clues) >= 0;
+  const likest = Math.max(PLAIN_LIKENESS, ...[...likeness].map(([id, value]) => (fits(id) ? value : 0)));
+
   return [...own]
-    .map(([id, { points, titled, isStated, sender }]) => {
-      const broader = points >= OWN_TO_EXTEND ? own.get(KIND_CUES[id]?.extends ?? '') : undefined;
-      return { id, points: points && points + (broader?.points ?? 0) + sender, titled, isStated };
+    .map(([id, { cues, points, titled, isStated, isNamed }]) => {
+      const broader = own.get(cues.extends ?? '');
+      // The outcomes of one form share nearly all their words, so likeness only backs one that the letter names.
+      const counts = isNamed || !broader || cues.applications.length > 0;
+      const like = counts ? POINTS.likeness * Math.min(1, (likeness.get(id) ?? 0) / likest) ** 3 : 0;
+      // An I-589 makes a receipt an asylum receipt, but by itself makes nothing.
+      const isNarrowed =
+        cues.applications.includes(clues.application ?? '') && (broader?.points ?? 0) + like >= POINTS.statement;
+      const total = points + like + (isNarrowed ? POINTS.application : 0);
+      const inherited = total >= OWN_TO_EXTEND ? (broader?.points ?? 0) : 0;
+      return {
+        id,
+        points: total < 0.5 ? 0 : total + inherited + senderPoints(cues, clues),
+        titled,
+        isStated,
+        isNamed: isNamed || (isNarrowed && (broader?.isNamed ?? false)),
+      };
     })
     .sort((a, b) => b.points - a.points);
+}
+
+function ownEvidence(letter: Letter, cues: KindCues, headings: Heading[], { forms }: Clues) {
+  const titled = titleStrength(cues.titles, headings);
+  const stated = statementPoints(letter, cues);
+  const hints = cues.hints.filter((hint) => letter.find(hint).some(({ passage }) => !passage.isSmallPrint));
+  const hasForm = cues.forms.some((form) => forms.includes(form));
+  const isStated = stated >= POINTS.statement;
+  const points =
+    titled * POINTS.title + stated + Math.min(MOST_HINTS, hints.length) * POINTS.hint + (hasForm ? POINTS.form : 0);
+  return { cues, points, titled, isStated, isNamed: isStated || titled > 0 || hasForm };
+}
+
+function senderPoints(cues: KindCues, { sender }: Clues): number {
+  if (!cues.senders.length) return 0;
+  const fit = senderFit(sender, cues.senders);
+  return SENDER_POINTS[fit] + (fit === 'same' && hasFewKinds(cues) ? 1 : 0);
 }
 
 function statementPoints(letter: Letter, { says }: KindCues): number {
