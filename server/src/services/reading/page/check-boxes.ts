@@ -55,7 +55,9 @@ function uprightStrokes({ values, width, height }: Strip): Stroke[] {
   for (let column = 0; column < width; column++) {
     let [top, bottom, run] = [0, 0, 0];
     for (let row = 0; row < height; row++) {
-      run = (values[row * width + column] ?? 1) < INK ? run + 1 : 0;
+      // Perspective leans a thin side across two columns.
+      const at = row * width + column;
+      run = (values[at] ?? 1) < INK || (values[at + 1] ?? 1) < INK ? run + 1 : 0;
       if (run > bottom - top + 1) {
         top = row - run + 1;
         bottom = row;
@@ -91,14 +93,24 @@ function inkShare({ values, width }: Strip, { left, right, top, bottom }: Square
 /** Two strokes make a box when ink joins them at both ends, corner to corner, and paper lies around them. */
 function squareBetween(strip: Strip, a: Stroke, b: Stroke): Square | undefined {
   // A pen's tick can lengthen one side.
-  const square = { left: a.column, right: b.column, top: Math.max(a.top, b.top), bottom: Math.min(a.bottom, b.bottom) };
+  const square = {
+    left: a.column + 1,
+    right: b.column,
+    top: Math.max(a.top, b.top),
+    bottom: Math.min(a.bottom, b.bottom),
+  };
   const { left, right, top, bottom } = square;
   const side = bottom - top + 1;
   const aspect = (right - left + 1) / side;
   if (side < SIDE.least || aspect < 0.86 || aspect > 1.2) return undefined;
-  const isJoined = (rows: number[]) =>
-    rows.some((row) => inkShare(strip, { left: left + 1, right: right - 1, top: row, bottom: row }) > 0.96);
-  if (!isJoined([top - 1, top, top + 1]) || !isJoined([bottom + 1, bottom, bottom - 1])) return undefined;
+  const isJoinedAt = (row: number) => {
+    const columns = Array.from({ length: right - left - 1 }, (_, i) => left + 1 + i);
+    return (
+      columns.filter((column) => !inkShare(strip, { left: column, right: column, top: row - 1, bottom: row + 1 }))
+        .length <= 1
+    );
+  };
+  if (!isJoinedAt(top) || !isJoinedAt(bottom)) return undefined;
   const gap = Math.ceil(side / 5);
   const isInked = (outside: Partial<Square>) => inkShare(strip, { ...square, ...outside }) > CROSSED_BY_A_PEN;
   const isCrowded =
