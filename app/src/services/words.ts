@@ -13,6 +13,11 @@ export interface Wording {
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {
+  ru: () => import('../../locales/ru'),
+  zh: () => import('../../locales/zh'),
+  fa: () => import('../../locales/fa'),
+  ar: () => import('../../locales/ar'),
+  bn: () => import('../../locales/bn'),
   hi: () => import('../../locales/hi'),
   ht: () => import('../../locales/ht'),
   es: () => import('../../locales/es'),

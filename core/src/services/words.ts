@@ -6,6 +6,11 @@ export type Words = typeof english;
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {
+  ru: () => import('../../locales/ru'),
+  zh: () => import('../../locales/zh'),
+  fa: () => import('../../locales/fa'),
+  ar: () => import('../../locales/ar'),
+  bn: () => import('../../locales/bn'),
   hi: () => import('../../locales/hi'),
   ht: () => import('../../locales/ht'),
   es: () => import('../../locales/es'),
