@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
-import { copyOf, hearingOn, importCopy, inDays, openAsReturning } from './support/saved-notices';
+import { copyOf, hearingOn, importCopy, inDays, openAsReturning, keptForOffline } from './support/saved-notices';
 import { expect, test } from './support/test';
 
 const PAGES = ['samples/hearing-two-pages/1.jpg', 'samples/hearing-two-pages/2.jpg'];
@@ -32,10 +32,6 @@ async function addReceipt(page, typed) {
   await button(page, 'Add a receipt number').click();
   await field(page, 'Receipt number').fill(typed);
   await button(page, 'Save').click();
-}
-
-async function keptForOffline(page) {
-  await expect.poll(() => page.evaluate(async () => !!(await caches.match('/', { ignoreVary: true })))).toBe(true);
 }
 
 test('Acceptance check 3: a notice scanned offline is saved, outlives a restart, and is explained on reconnection', async ({

@@ -61,3 +61,10 @@ export async function importCopy(page: Page, copy: Buffer | string) {
   ).setFiles(typeof copy === 'string' ? copy : { name: 'copy.zip', mimeType: 'application/zip', buffer: copy });
   await page.getByText('Your copy was imported.').waitFor({ timeout: 300_000 });
 }
+
+/** Waits until the service worker holds the app. */
+export async function keptForOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  while (!(await page.evaluate(async () => !!(await caches.match('/', { ignoreVary: true })))))
+    await page.waitForTimeout(200);
+}

@@ -1,7 +1,5 @@
-import { ACTION_ROLES, localDay, type DateFact, type Day, type Facts } from '@notice/core';
+import { datesToKeep, localDay, type DateFact, type Day, type Facts } from '@notice/core';
 import type { Notice } from './records';
-
-const KEY_ROLES: readonly DateFact['role'][] = [...ACTION_ROLES, 'expiry', 'other'];
 
 export interface NoticeDate {
   notice: Notice;
@@ -12,9 +10,8 @@ export interface NoticeDate {
 export function standingDates(notice: Notice): NoticeDate[] {
   const { facts, sample, retiredDateIds } = notice;
   if (!facts || sample) return [];
-  return facts.dates
-    .filter(({ id, role }) => KEY_ROLES.includes(role) && !retiredDateIds.includes(id))
-    .filter(({ userEdited }) => userEdited || facts.kind !== 'suspected-scam')
+  return datesToKeep(facts)
+    .filter(({ id }) => !retiredDateIds.includes(id))
     .map((date) => ({ notice, date }));
 }
 

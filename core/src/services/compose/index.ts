@@ -4,3 +4,4 @@ export { type DateEntry, withAddedDate, withEditedDate, withKind, withoutDate } 
 export { type Detail, type Explanation, explanationSchema, type KeyDate } from './explanation';
 export { formatDay, formatTime } from './format';
 export { isPredictive } from './predictions';
+export { datesToKeep } from './key-dates';

@@ -7,15 +7,22 @@ import { formatDay, formatPeriod, formatTime } from './format';
 
 const actionOf = ({ role }: DateFact) => ACTION_ROLES.find((action) => action === role);
 export const isToActOn = (date: DateFact) => actionOf(date) !== undefined;
-const isShown = (date: DateFact) => isToActOn(date) || date.role === 'expiry' || date.role === 'other';
+
+/** The dates that the holder has to keep. A scam's deadline is not real, so there only a date that the user added is one. */
+export const datesToKeep = ({ kind, dates }: Facts) =>
+  dates.filter(
+    (date) =>
+      (isToActOn(date) || date.role === 'expiry' || date.role === 'other') &&
+      (kind !== 'suspected-scam' || date.userEdited),
+  );
 
 /** Dates to act on first; among them the next one to come, and those that have passed after it. */
 export function keyDatesOf(facts: Facts, words: Words, today: Day): KeyDate[] {
-  // A scam's deadline is not real. Only a date that the user added is shown.
-  const shown = facts.dates.filter((date) => isShown(date) && (facts.kind !== 'suspected-scam' || date.userEdited));
   const orderOf = (date: DateFact) =>
     `${Number(!isToActOn(date))} ${Number(date.date < today)} ${date.date} ${date.time ?? ''}`;
-  return shown.sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1)).map((date) => keyDateOf(date, facts, words, today));
+  return datesToKeep(facts)
+    .sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1))
+    .map((date) => keyDateOf(date, facts, words, today));
 }
 
 function keyDateOf(fact: DateFact, facts: Facts, words: Words, today: Day): KeyDate {

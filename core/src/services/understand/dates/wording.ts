@@ -66,7 +66,7 @@ export const POINTS_BACK = cue(
   '^(that|this|the above|the earlier|the original|it)',
   '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
 );
-export const STAY_AWAY = cue('(do|should) not (appear|come|go|report|attend)');
+export const STAY_AWAY = cue('(do|should|need) not (appear|come|go|report|attend)', 'excused from');
 export const TO_BE_SET = cue('to be (set|determined|scheduled|announced|calendared|assigned)', 'tbd|tba');
 
 export const EVENTS = {
