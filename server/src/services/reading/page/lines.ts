@@ -26,6 +26,8 @@ export interface PlacedBox {
 /** In line heights: pieces closer than this are one line, and letters further apart than that are in two cells. */
 const WORD_GAP = 0.55;
 const CELL_GAP = 2.1;
+/** The side of a check box, in line heights. */
+const USUAL_BOX = 0.65;
 /** Below this mean confidence a short piece is a speck, a barcode or the grain of the table. */
 const NOISE = 0.6;
 
@@ -80,12 +82,15 @@ function withBoxes(pieces: Piece[], boxes: PlacedBox[]): Piece[] {
 
 /** A squarish letter is read with confidence, or stands inside a word. A box is read as X, O or nothing. */
 function isLetter(piece: Piece, x: number, side: number): boolean {
+  // The square may be only the hollow of a letter, so neighbours are sought at the scale of the line.
+  const size = Math.max(side, USUAL_BOX * piece.height);
   const near = (reach: number) =>
-    inked(piece).filter((glyph) => /\w/.test(glyph.text) && Math.abs(glyph.x - x) < reach * side);
-  const within = near(0.55);
+    inked(piece).filter((glyph) => /\w/.test(glyph.text) && Math.abs(glyph.x - x) < reach * size);
+  const within = near(0.5);
   const isInWord = near(1.4).length > within.length;
   // A box never hangs on to the end of a word.
-  if (near(within.length ? 1.5 : 1.15).some((glyph) => glyph.x < x - 0.55 * side)) return true;
+  if (near(within.length ? 1.4 : 0.9).some((glyph) => glyph.x < x - 0.5 * size)) return true;
+  if (side < (within.length ? 0.75 : 0.5) * size) return true;
   return within.some(({ text, confidence }) =>
     /[xXO0D]/.test(text) ? isInWord && confidence > 0.8 : confidence > (isInWord ? 0.5 : 0.9),
   );

@@ -7,7 +7,9 @@ import { type Curve, endOf, lengthOf, pointAlong, startOf } from './curves';
 import { findLines } from './find-lines';
 import { alreadyFlat, flatten, type Flattening } from './flatten';
 import { pageOf, type Piece } from './lines';
+import { withMissedWords } from './missed-words';
 import type { Character } from './recognise';
+import type { Cut } from './strip';
 
 /** A page that was read, with what is needed to look at it again. */
 export interface ReadPage {
@@ -21,6 +23,15 @@ export interface ReadPage {
 const TASKS_A_WORKER = 6;
 /** A dense page has about 300 lines. Far more is a pattern, not a letter. */
 const MOST_LINES = 1500;
+/** In pixels. Letters in a lower line run together if they are shown any smaller. */
+const LOW_LINE = 15;
+
+/** Room around a line keeps its last full stop. Its letters also come out smaller, which is both quicker and surer. */
+function roomyCut(curve: Curve): Cut {
+  if (curve.height < LOW_LINE) return { curve };
+  const margin = 0.15 * curve.height;
+  return { curve, from: -margin, to: lengthOf(curve) + margin, tallness: 1.15 };
+}
 
 export const readPage = (pool: Pool, page: OpenedPage) =>
   'pieces' in page ? fromText(pool, page.image, page.pieces) : fromPixels(pool, page.image, page.small);
@@ -43,31 +54,26 @@ async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadP
 
 async function fromPixels(pool: Pool, image: Grey, small: Grey): Promise<ReadPage> {
   const curves = (await findLines(pool, image, small)).sort((a, b) => lengthOf(b) - lengthOf(a)).slice(0, MOST_LINES);
-  const [characters, boxes] = await Promise.all([
-    inBatches(
-      pool,
-      curves,
-      (batch) =>
-        pool.run(
-          'read',
-          image,
-          batch.map((curve) => ({ curve })),
-        ),
-      TASKS_A_WORKER,
-    ),
+  const [characters, boxes, missed] = await Promise.all([
+    inBatches(pool, curves, (batch) => pool.run('read', image, batch.map(roomyCut)), TASKS_A_WORKER),
     inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 2),
+    inBatches(pool, curves, (batch) => pool.run('wordsBeside', image, batch, curves), 1),
   ]);
   const flat = flatten(curves, image);
-  const pieces = curves.map((curve, i) => pieceOf(curve, characters[i] ?? [], flat));
+  const lines = withMissedWords(
+    curves.map((curve, i) => ({ curve, characters: characters[i] ?? [] })),
+    missed,
+  );
+  const pieces = lines.map((line) => pieceOf(line.curve, line.characters, flat));
   return {
     image,
     flat,
-    curves,
+    curves: lines.map(({ curve }) => curve),
     reading: pageOf(pieces, placed(curves, boxes, flat), { width: flat.width, height: flat.height, source: 'image' }),
   };
 }
 
-/** One result for each curve, worked out in batches of about equal effort. */
+/** The results for the curves, in order, worked out in batches of about equal effort. */
 async function inBatches<Result>(
   pool: Pool,
   curves: Curve[],
