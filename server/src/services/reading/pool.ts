@@ -1,5 +1,6 @@
 import { Piscina } from 'piscina';
 import { ReadingError } from './errors';
+import { freePagesSoon } from './free-pages';
 import type { Weights } from './model/weights';
 import type { Tasks } from './tasks';
 
@@ -20,7 +21,7 @@ export function createPool(size: number, weights: Weights) {
     minThreads: size,
     maxThreads: size,
     workerData: weights,
-    // Pixels are freed only when every thread that saw them has collected its garbage, so do that early and often.
+    // Most of a worker's memory is outside its heap, and is given back only when the heap is swept.
     resourceLimits: { maxYoungGenerationSizeMb: 4 },
     atomics: 'disabled',
   });
@@ -30,6 +31,7 @@ export function createPool(size: number, weights: Weights) {
     size,
     async run(name, ...args) {
       const { result, refusal } = await threads.run({ name, args }, { signal: AbortSignal.timeout(STUCK_AFTER_MS) });
+      freePagesSoon();
       if (refusal) throw new ReadingError(refusal);
       return result;
     },

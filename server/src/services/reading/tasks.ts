@@ -3,10 +3,12 @@ import { Piscina } from 'piscina';
 import { ReadingError } from './errors';
 import { inspectFile, openPage } from './files';
 import { loadPdfium } from './files/pdf';
+import { freePagesSoon } from './free-pages';
 import { openModels } from './model/sessions';
 import { checkBoxesOn } from './page/check-boxes';
 import { type Curve, shapesIn } from './page/curves';
 import { detectBand, type View } from './page/detect';
+import { wordsBeside } from './page/missed-words';
 import { recognise } from './page/recognise';
 import type { Cut } from './page/strip';
 import type { Grey } from './pixels';
@@ -19,6 +21,7 @@ const TASKS = {
   detect: (image: Grey, view: View, from: number, to: number) => detectBand(models.detect, image, view, from, to),
   shapes: shapesIn,
   checkBoxes: (image: Grey, curves: Curve[]) => curves.map((curve) => checkBoxesOn(image, curve)),
+  wordsBeside: (image: Grey, curves: Curve[], page: Curve[]) => wordsBeside(models, image, curves, page),
   async read(image: Grey, cuts: Cut[]) {
     const lines = [];
     for (const cut of cuts) lines.push(await recognise(models, image, cut));
@@ -35,5 +38,7 @@ export default async function work({ name, args }: { name: keyof Tasks; args: ne
   } catch (error) {
     if (error instanceof ReadingError) return { refusal: error.code };
     throw error;
+  } finally {
+    freePagesSoon();
   }
 }
