@@ -23,14 +23,11 @@ export interface ReadPage {
 const TASKS_A_WORKER = 6;
 /** A dense page has about 300 lines. Far more is a pattern, not a letter. */
 const MOST_LINES = 1500;
-/** In pixels. Letters in a lower line run together if they are shown any smaller. */
-const LOW_LINE = 15;
 
-/** Room around a line keeps its last full stop. Its letters also come out smaller, which is both quicker and surer. */
-function roomyCut(curve: Curve): Cut {
-  if (curve.height < LOW_LINE) return { curve };
+/** Room at the ends keeps a last full stop. Narrower letters would be quicker, but "2027" then reads as "207". */
+function wholeLine(curve: Curve): Cut {
   const margin = 0.15 * curve.height;
-  return { curve, from: -margin, to: lengthOf(curve) + margin, tallness: 1.15 };
+  return { curve, from: -margin, to: lengthOf(curve) + margin };
 }
 
 export const readPage = (pool: Pool, page: OpenedPage) =>
@@ -55,7 +52,7 @@ async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadP
 async function fromPixels(pool: Pool, image: Grey, small: Grey): Promise<ReadPage> {
   const curves = (await findLines(pool, image, small)).sort((a, b) => lengthOf(b) - lengthOf(a)).slice(0, MOST_LINES);
   const [characters, boxes, missed] = await Promise.all([
-    inBatches(pool, curves, (batch) => pool.run('read', image, batch.map(roomyCut)), TASKS_A_WORKER),
+    inBatches(pool, curves, (batch) => pool.run('read', image, batch.map(wholeLine)), TASKS_A_WORKER),
     inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 2),
     inBatches(pool, curves, (batch) => pool.run('wordsBeside', image, batch, curves), 1),
   ]);
