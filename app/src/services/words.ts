@@ -13,6 +13,8 @@ export interface Wording {
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {
+  fr: () => import('../../locales/fr'),
+  vi: () => import('../../locales/vi'),
   pt: () => import('../../locales/pt'),
   uk: () => import('../../locales/uk'),
   ru: () => import('../../locales/ru'),

@@ -6,6 +6,8 @@ export type Words = typeof english;
 
 // One import a language, so that the web app fetches only the one in use.
 const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {
+  fr: () => import('../../locales/fr'),
+  vi: () => import('../../locales/vi'),
   pt: () => import('../../locales/pt'),
   uk: () => import('../../locales/uk'),
   ru: () => import('../../locales/ru'),
