@@ -12,23 +12,24 @@ export interface Wording {
 }
 
 // One import a language, so that the web app fetches only the one in use.
-const LOADERS: Partial<Record<Language, () => Promise<{ default: AppWords }>>> = {
-  fr: () => import('../../locales/fr'),
-  vi: () => import('../../locales/vi'),
-  pt: () => import('../../locales/pt'),
-  uk: () => import('../../locales/uk'),
-  ru: () => import('../../locales/ru'),
-  zh: () => import('../../locales/zh'),
-  fa: () => import('../../locales/fa'),
-  ar: () => import('../../locales/ar'),
-  bn: () => import('../../locales/bn'),
-  hi: () => import('../../locales/hi'),
-  ht: () => import('../../locales/ht'),
+const LOADERS: Record<Language, () => Promise<{ default: AppWords }>> = {
+  en: () => import('../../locales/en'),
   es: () => import('../../locales/es'),
+  ht: () => import('../../locales/ht'),
+  zh: () => import('../../locales/zh'),
+  vi: () => import('../../locales/vi'),
+  ar: () => import('../../locales/ar'),
+  fa: () => import('../../locales/fa'),
+  fr: () => import('../../locales/fr'),
+  pt: () => import('../../locales/pt'),
+  ru: () => import('../../locales/ru'),
+  uk: () => import('../../locales/uk'),
+  hi: () => import('../../locales/hi'),
+  pa: () => import('../../locales/pa'),
+  bn: () => import('../../locales/bn'),
 };
 
 export async function loadWording(language: Language): Promise<Wording> {
-  const loadAppWords = LOADERS[language] ?? (() => import('../../locales/en'));
-  const [app, core] = await Promise.all([loadAppWords(), loadWords(language)]);
+  const [app, core] = await Promise.all([LOADERS[language](), loadWords(language)]);
   return { language, words: app.default, core };
 }

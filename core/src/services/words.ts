@@ -5,20 +5,21 @@ import type { Language } from '../utils/languages';
 export type Words = typeof english;
 
 // One import a language, so that the web app fetches only the one in use.
-const LOADERS: Partial<Record<Language, () => Promise<{ default: Words }>>> = {
-  fr: () => import('../../locales/fr'),
-  vi: () => import('../../locales/vi'),
-  pt: () => import('../../locales/pt'),
-  uk: () => import('../../locales/uk'),
-  ru: () => import('../../locales/ru'),
-  zh: () => import('../../locales/zh'),
-  fa: () => import('../../locales/fa'),
-  ar: () => import('../../locales/ar'),
-  bn: () => import('../../locales/bn'),
-  hi: () => import('../../locales/hi'),
-  ht: () => import('../../locales/ht'),
+const LOADERS: Record<Language, () => Promise<{ default: Words }>> = {
+  en: () => import('../../locales/en'),
   es: () => import('../../locales/es'),
+  ht: () => import('../../locales/ht'),
+  zh: () => import('../../locales/zh'),
+  vi: () => import('../../locales/vi'),
+  ar: () => import('../../locales/ar'),
+  fa: () => import('../../locales/fa'),
+  fr: () => import('../../locales/fr'),
+  pt: () => import('../../locales/pt'),
+  ru: () => import('../../locales/ru'),
+  uk: () => import('../../locales/uk'),
+  hi: () => import('../../locales/hi'),
+  pa: () => import('../../locales/pa'),
+  bn: () => import('../../locales/bn'),
 };
 
-export const loadWords = async (language: Language): Promise<Words> =>
-  (await (LOADERS[language] ?? (() => import('../../locales/en')))()).default;
+export const loadWords = async (language: Language): Promise<Words> => (await LOADERS[language]()).default;
