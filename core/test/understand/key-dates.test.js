@@ -105,9 +105,29 @@ describe('a date read from a photo', () => {
     expect(facts.confidence).toBeLessThan(0.6);
   });
 
+  test('is withheld when no second reading finds a date, as with handwriting', async () => {
+    const facts = await understand([page], TODAY, lensReading('117/27'));
+    expect([keyDates(facts), doubts(facts)]).toEqual([[], ['date-unreadable']]);
+  });
+
   test('is withheld when one digit is faint', async () => {
     expect(await answer(photo('Your hearing is on June 1¿8, 2027 at 1:00 PM.'))).toEqual(['date-unreadable']);
   });
+});
+
+test('a period that a judge "hereby" orders is counted', async () => {
+  const order = `BOSTON IMMIGRATION COURT\n\nDate: 01/04/2027\n\nSCHEDULING ORDER\n\nIT IS HEREBY ORDERED that the respondent file written pleadings within 45 days of the date of this order.`;
+  expect(await answer(order)).toEqual(['deadline 2027-02-18 counted']);
+});
+
+test('a removal order that speaks of a timely appeal but shows no date is doubted', async () => {
+  const order = `BOSTON IMMIGRATION COURT\n\nDate: 01/04/2027\n\nORDER OF THE IMMIGRATION JUDGE\n\nThe respondent is ordered removed to Peru. Without a timely appeal this order can be carried out.`;
+  expect(await answer(order)).toEqual(['date-missing']);
+});
+
+test('the day on which papers were complete is no appointment', async () => {
+  const letter = `National Visa Center\n\n04-Jan-2027 Case Number: ABC2026000001\n\nThe National Visa Center has received all fees, forms, and documents that are required prior to attending an interview, as of 03-Dec-2026.`;
+  expect(await answer(letter)).toEqual([]);
 });
 
 describe('the set of pages', () => {

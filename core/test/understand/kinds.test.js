@@ -55,3 +55,8 @@ test('a page of specks is unreadable, not "no immigration letter"', async () => 
   const facts = await read(typedPage('ee l1\n\nwm', { source: 'image', confidence: 0.5 }));
   expect([facts.kind, doubts(facts)]).toEqual(['unreadable', ['page-blurry']]);
 });
+
+test('a warning about gift cards stays a warning when its "never" is misread', async () => {
+  const body = 'You must respond by 02/03/2027. USCIS will ever ask for payment by gift card.';
+  expect((await read(`${LETTERHEADS.uscis}\nREQUEST FOR EVIDENCE\n\n${body}`)).kind).toBe('uscis-rfe');
+});

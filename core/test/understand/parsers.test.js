@@ -41,25 +41,45 @@ describe('dates', () => {
     'INA 212(a)(6)',
   ])('%s is no date', (text) => expect(days(text)).toEqual([]));
 
-  test('any day, in any US spelling, among any words, reads back as itself', () => {
-    const spell = (day, style) => {
-      const name = (options) => new Date(`${day}T12:00Z`).toLocaleDateString('en-US', { timeZone: 'UTC', ...options });
-      const [year, month, date] = day.split('-');
-      return [
-        name({ dateStyle: 'full' }),
-        name({ dateStyle: 'medium' }),
-        name({ dateStyle: 'short' }),
-        `${month}/${date}/${year}`,
-        `${date}-${name({ month: 'short' }).toUpperCase()}-${year}`,
-        `${year} ${name({ month: 'long' })} ${date}`,
-      ][style];
-    };
+  test.each(['April 2027', 'Apr il 2027', 'Ju 15, 2027', 'Apri 15, 2027', 'Apri15, 2027', 'Ju15, 2027'])(
+    'in %s day and month lend each other nothing',
+    (text) => expect(days(text).filter(Boolean)).toEqual([]),
+  );
+
+  const format = (options) => new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', ...options }).format;
+  const named = [{ dateStyle: 'full' }, { dateStyle: 'medium' }, { dateStyle: 'short' }].map(format);
+  const months = [{ month: 'short' }, { month: 'long' }].map(format);
+  function spellings(day) {
+    const noon = new Date(`${day}T12:00Z`);
+    const [year, month, date] = day.split('-');
+    const withName = (name) => [
+      `${date}-${name.toUpperCase()}-${year}`,
+      `${date}${name.toUpperCase()}${year}`,
+      `${Number(date)} ${name} ${year}`,
+      `${year} ${name} ${date}`,
+      `${name} ${date}, ${year}`,
+      `${name}${Number(date)},${year}`,
+      `${name}. ${Number(date)} ${year}`,
+    ];
+    return [
+      ...named.map((name) => name(noon)),
+      `${month}/${date}/${year}`,
+      ...months.flatMap((name) => withName(name(noon))),
+    ];
+  }
+
+  test('every day of a leap year reads back as itself in every US spelling', () => {
+    const year = Array.from({ length: 366 }, (_, offset) => addDays('2028-01-01', offset));
+    expect(year.flatMap((day) => spellings(day).filter((text) => days(text).join() !== day))).toEqual([]);
+  });
+
+  test('any day reads back as itself among any words', () => {
     const words = fc.constantFrom('', 'Date: ', 'Room 12, on ', 'no later than ');
     const rest = fc.constantFrom('', '.', ' at 9:00 AM', ', 30 days');
     fc.assert(
-      fc.property(fc.nat(9000), fc.nat(5), words, rest, (offset, style, before, after) => {
+      fc.property(fc.nat(9000), fc.nat(17), words, rest, (offset, style, before, after) => {
         const day = addDays('2015-01-01', offset);
-        expect(days(before + spell(day, style) + after)).toEqual([day]);
+        expect(days(before + spellings(day)[style] + after)).toEqual([day]);
       }),
       SEEDED,
     );

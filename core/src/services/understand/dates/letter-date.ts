@@ -10,7 +10,10 @@ const OWN_DATE = cue(
   'date of (this |the )?(notice|letter|decision|order|issue|issuance)$',
   '^date (issued|mailed|sent|ordered)$',
 );
-const ISSUED = cue('^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( on)?$');
+const ISSUED = cue(
+  '^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( on)?$',
+  '^from ~ ~ sent$',
+);
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');
 const DECIDED = cue(
   '(this|oral) (decision|order) ~ (entered|issued|rendered|dated)( on)?$',
@@ -41,7 +44,9 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
     const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
     if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels) && !isTimed(mention)) return isAtHead ? 1 : 3;
-    if (isAtHead && !/[a-z]{2}/i.test(before + after) && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return 2;
+    // A dateline stands alone, or before the next field's label.
+    const isBare = !/[a-z]{2}/i.test(before + after.replace(/^\s*[A-Z][\w .#]{0,24}:.*/, ''));
+    if (isAtHead && isBare && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return 2;
     if (DECIDED.test(before)) return 4;
     return labels.some((text) => SERVED.test(text)) ? 5 : Infinity;
   };

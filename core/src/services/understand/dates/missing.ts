@@ -26,6 +26,7 @@ const NEEDS = {
 const SETS_A_LIMIT = cue(
   '(appeal|motion|i-290b|n-336|eoir-2(6|9)|respond|response|brief|petition for review) ~ (within|no later than|on or before|(is|are) due|(received|filed|reach us) by)',
   '^appeal (is )?due',
+  'timely appeal',
 );
 const APPEAL_GIVEN_UP = cue('appeal ~ (waived|given up)', '(waived|waives|gave up) ~ appeal');
 const APPEAL_KEPT = cue('reserved|reserves|kept');

@@ -12,11 +12,17 @@ export interface PrintedDate {
 const MONTHS = 'january february march april may june july august september october november december'.split(' ');
 const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.split(' ');
 
-const lookAlikes = (word: string) =>
-  [...word].map((letter) => ({ o: '[o0]', l: '[l1i]', i: '[il1]' })[letter] ?? letter).join(' ?');
-/** A name in full or cut to three or four letters ("Sept", "Tues"). */
+// A 1 or 0 stands for a letter only inside a word: in "Apr 15" it belongs to the day, not to "Apri".
+const LOOK_ALIKES: Record<string, string> = {
+  o: '(?:o|(?<! )0)',
+  i: '(?:[il]|(?<! )1)',
+  l: '(?:(?<! )[li]|[li](?![0-9])|(?<! )1(?![0-9]))',
+};
+const lookAlikes = (word: string) => [...word].map((letter) => LOOK_ALIKES[letter] ?? letter).join(' ?');
+const LONGER_CUTS = ['sept', 'tues', 'thurs', 'thur'];
+/** A name in full or cut short ("Sep", "Sept"). */
 const namePattern = (name: string) =>
-  [name, name.slice(0, 5), name.slice(0, 4), name.slice(0, 3)].map(lookAlikes).join('|');
+  [name, ...LONGER_CUTS.filter((cut) => name.startsWith(cut)), name.slice(0, 3)].map(lookAlikes).join('|');
 const indexOfName = (names: string[]) => {
   const patterns = names.map((name) => new RegExp(`^(?:${namePattern(name)})$`, 'i'));
   return (text: string) => patterns.findIndex((pattern) => pattern.test(text));
@@ -34,7 +40,8 @@ export const numberOf = (text: string) =>
       .replace(/\D/g, ''),
   );
 
-const MONTH = `(?<name>${MONTHS.map(namePattern).join('|')})\\.?`;
+// The name is taken whole, or "April 2028" would be the "il"th of "Apr".
+const MONTH = `(?<name>${MONTHS.map(namePattern).join('|')})(?![a-z]| i ?l)\\.?`;
 const SMALL = `${DIGIT}(?: ?${DIGIT})?`;
 const DAY = `(?<day>${SMALL})(?: ?(?:st|nd|rd|th))?`;
 const YEAR = `(?:2 ?[0Oo]|[1Il] ?9) ?${DIGIT} ?${DIGIT}`;

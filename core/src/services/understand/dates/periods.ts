@@ -54,7 +54,8 @@ const NO_DEADLINE = cue(
 
 const LOOKS_AHEAD = cue(
   'must|may|shall|should|can|please|will|have|has|need|needs|required|unless|if|to (appeal|respond|answer|avoid|contest)',
-  '(is|are) (due|granted|allowed|given|afforded|ordered|directed)',
+  '(is|are) (hereby |further |therefore )?(due|granted|allowed|given|afforded|ordered|directed)',
+  '(orders|directs|^ordered) (that|the respondent|you)',
   '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)',
 );
 

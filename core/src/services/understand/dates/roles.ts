@@ -35,7 +35,11 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   if ((hasTime || lead === 'event') && isCalledOff(mention, setting.letter)) return 'cancelled';
   if (lead === 'history' && !hasTime) return 'history';
   if (
-    isPast(date, setting, lead === 'deadline' || lead === 'event' || isExpected) ||
+    isPast(
+      date,
+      setting,
+      lead === 'deadline' || (lead === 'event' && setting.cues.event !== undefined) || isExpected,
+    ) ||
     (wording.LEADS.history.test(before) && SERVED.test(before))
   )
     return 'history';

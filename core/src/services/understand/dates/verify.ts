@@ -30,6 +30,7 @@ export function verifierFor(pages: Page[], lens?: Lens): Verify {
     const agreeing = readings.filter((values) => values.includes(value)).length;
     if (readings.some((values) => values.length && !values.includes(value))) return false;
     if (isBlurry(page)) return weakest >= WHEN_ALONE && agreeing > 0 && agreeing === readings.length;
-    return agreeing > 0 || weakest >= WHEN_ALONE;
+    // Handwriting can be read with confidence and still differently each time.
+    return readings.length ? agreeing > 0 : weakest >= WHEN_ALONE;
   };
 }

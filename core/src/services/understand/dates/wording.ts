@@ -28,6 +28,7 @@ export const LEADS = {
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|of (entry|arrival|filing|admission))',
     '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed)( (on|as of))?( or about)?( the)?$',
     'passport ~ expir(es|y|ation)( date)?',
+    '(received|complete|completed|pending|accepted) ~ as of$',
   ),
 };
 

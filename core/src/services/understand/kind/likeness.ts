@@ -8,6 +8,8 @@ import type { Letter } from '../layout/letter';
 type Vector = Map<string, number>;
 
 const STEM = 6;
+/** A letter of fewer words can resemble a kind by naming it once, so its likeness counts for less. */
+const FULL_WEIGHT_WORDS = 70;
 
 /** Word stems, and pairs of them. */
 function termsOf(text: string): Set<string> {
@@ -45,10 +47,11 @@ export function likenessOf(letter: Letter): Map<string, number> {
     .map((passage) => passage.text)
     .join(' ');
   const terms = [...weighted(countsOf([termsOf(text)]))];
+  const share = Math.min(1, text.split(' ').length / FULL_WEIGHT_WORDS) ** 2;
   return new Map(
     KIND_VECTORS.map(({ kind, vector }) => [
       kind,
-      terms.reduce((sum, [term, weight]) => sum + weight * (vector.get(term) ?? 0), 0),
+      share * terms.reduce((sum, [term, weight]) => sum + weight * (vector.get(term) ?? 0), 0),
     ]),
   );
 }

@@ -36,7 +36,10 @@ const WARNS_OF_SCAMS = cue(
   '^(anyone|if (anyone|someone))',
   'report (it|them)',
 );
-const DISOWNS = cue('never|not|nobody|no one|cannot|nor|no (officer|employee|official)');
+const DISOWNS = cue(
+  'n?ever|not|nobody|no one|cannot|nor|no (officer|employee|official)',
+  '(will|would) ~ ask (you )?(for|to)',
+);
 const PAYS = cue('pay|payment|fee|charge');
 const OFFICIAL_LOOKING_HOST =
   /(?:[\w-]+\.)*[\w-]*(?:uscis|dhs-|ice-?gov|eoir-|immigration-?(?:gov|dept|office))[\w-]*(?:\.[\w-]+)*\.(?:com|org|net|info|us|online|site|co)\b(?!\.gov)|(?:uscis|dhs|ice|officer|immigration)[\w.-]*@(?:gmail|yahoo|outlook|hotmail|proton)\b/i;
