@@ -130,6 +130,24 @@ test('the day on which papers were complete is no appointment', async () => {
   expect(await answer(letter)).toEqual([]);
 });
 
+test('a length of absence is no period to act in, though a comma is misread as a full stop', async () => {
+  const denial = `U.S. Citizenship and Immigration Services\n\nNotice Date: 01/04/2027\n\nNOTICE OF DECISION\n\nAfter an absence of more than one year, you have not shown residence. Your application is denied. You may file an appeal with this office. within 30 days of the date of this decision.`;
+  expect(await answer(denial)).toEqual(['deadline 2027-02-03 counted']);
+});
+
+test('the only date is doubted when it stands before the promise of a new one', async () => {
+  const body = 'You asked about your hearing of June 1, 2027 at 1:00 PM. It will instead be held as follows.';
+  expect(await answer(hearing(body))).toContain('date-missing');
+});
+
+test.each([
+  ['is off calendar', []],
+  ['is moot', ['hearing 2027-06-01', 'date-role-unknown']],
+])('on an order that closes the case, a hearing that %s is never given as sure', async (words, expected) => {
+  const order = `BOSTON IMMIGRATION COURT\n\nDate: 01/04/2027\n\nORDER OF THE IMMIGRATION JUDGE\n\nIt is ordered that the case be administratively closed. The hearing of June 1, 2027 ${words}.`;
+  expect(await answer(order)).toEqual(expected);
+});
+
 describe('the set of pages', () => {
   const first = `${hearing('The date is on the next page.')}\n\nPage 1 of 2`;
   const second = 'Your hearing is on June 1, 2027 at 1:00 PM in the courtroom.\n\nPage 2 of 2';

@@ -41,6 +41,7 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
     const [label = ''] = labels;
     if (labels.slice(0, 2).some((text) => OWN_DATE.test(text)) && !passage.isProse && isOwnLabel(labels)) return 0;
     if (date && date > addDays(today, DAYS_AHEAD)) return Infinity;
+    if (!passage.isProse && labels.slice(0, 2).some((text) => BIRTH.test(text)) && !PLAIN.test(label)) return Infinity;
     const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
     if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels) && !isTimed(mention)) return isAtHead ? 1 : 3;
@@ -54,6 +55,7 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
   return minBy(ranked, ({ rank }) => rank)?.mention;
 }
 
+const BIRTH = cue('birth|born|dob');
 const NAMES_ANOTHER_DATE = cue(
   'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
   '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',

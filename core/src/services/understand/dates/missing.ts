@@ -30,6 +30,9 @@ const SETS_A_LIMIT = cue(
 );
 const APPEAL_GIVEN_UP = cue('appeal ~ (waived|given up)', '(waived|waives|gave up) ~ appeal');
 const APPEAL_KEPT = cue('reserved|reserves|kept');
+const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
+/** A log of check-ins gives days, and no times. */
+const CHECK_IN_LOG = cue('^next report(ing)? date$');
 const OPEN_ENDED = /\bD\/S\b|duration of status/i;
 
 /** What is missing or at odds, once every date has its role. */
@@ -48,8 +51,17 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
   // Two days for one hearing: one of them was moved, and the letter's words did not say which.
   if (unique(events.map(({ role }) => role)).length < events.length)
     return [{ reason: 'date-conflict', spot: events[1]?.spot }];
+  // The only date stands before the words that promise a new one, so it is the old one.
+  const promise = letter.find(ANNOUNCES_ANOTHER).find(({ passage }) => !passage.isSmallPrint)?.passage;
+  const isAfterPromise = ({ date, passage }: Mention) =>
+    passage.index >= (promise?.index ?? 0) && events.some((event) => event.date === date);
+  if (promise && events.length && !mentions.some(isAfterPromise))
+    return [{ reason: 'date-missing', spot: spotAround(promise) }];
   const untimed = events.find(({ time }) => !time);
-  return untimed && (needs === 'event' || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
+  // A kind that calls nobody in more likely recalls a hearing than sets one.
+  if (untimed && !cues.event && !looseTime) return [{ reason: 'date-role-unknown', spot: untimed.spot }];
+  const needsTime = needs === 'event' && !letter.find(CHECK_IN_LOG).length;
+  return untimed && (needsTime || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
 }
 
 /** A decision need not have a deadline, but one that speaks of a time limit does. */

@@ -18,7 +18,7 @@ export interface ActionPeriod extends PrintedPeriod {
 }
 
 const OPENS_PERIOD = cue(
-  '(within|inside|in|have|has|granted|allowed|given|afforded|allow|give you|giving you|than|up to|least|due|terminates?|ends?|expires?|is|by|not be made for) (a |the )?(period of |maximum of |next |full )?$',
+  '(within|inside|in|have|has|granted|allowed|given|afforded|allow|give you|giving you|later than|no more than|not more than|up to|least|due|terminates?|ends?|expires?|is|by|not be made for) (a |the )?(period of |maximum of |next |full )?$',
 );
 const ANCHORS = {
   letter: cue(

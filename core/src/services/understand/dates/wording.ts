@@ -47,7 +47,7 @@ export const NO_DUTY = cue(
 export const FORMER = cue(
   'previous(ly)?|original(ly)?|earlier|formerly|former|prior (date|hearing|appointment|interview)|old',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
-  '(cancell?ed|vacated|withdrawn|descheduled|cancellation|superseded|replaces|supersedes|instead of|rather than)',
+  '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
   '(told|asked) you to',
   '(notice|letter) (which|that) set',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
@@ -57,7 +57,7 @@ export const CURRENT = cue(
   '^to$',
 );
 export const CALLED_OFF = cue(
-  '(is|was|been|are|being|stands) (hereby |now |therefore )?(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|(taken|removed) (off|from))',
+  '(is|was|been|are|being|stands) (hereby |now |therefore )?(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|released|rescinded|off (the )?calendar|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
   'will not (take place|be held|go forward)',

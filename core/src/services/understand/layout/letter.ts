@@ -51,7 +51,7 @@ const SENTENCE_END =
 /** Work on a sentence grows with its length squared, so text with no full stops is cut into pieces. */
 const LONGEST_SENTENCE = /[^]{1,1000}/g;
 /** A small letter after a full stop, except those whose capital looks the same in a photo. */
-const GOES_ON = /^[a-z]|^ [abd-kmnqrty]/;
+const GOES_ON = /^[a-z]|^ (?:[abd-kmnqrty]|within|which|or |until)/;
 const SMALL_PRINT = 0.88;
 
 export function layOut(pages: Page[]): Letter {
@@ -112,7 +112,7 @@ function runningTextSize(cells: Cell[]): number {
 function sentencesOf(paragraph: Strand): Strand[] {
   const ends = [...paragraph.text.matchAll(SENTENCE_END)]
     .map((match) => match.index + match[0].length)
-    .filter((end) => !GOES_ON.test(paragraph.text.slice(end, end + 2)));
+    .filter((end) => !GOES_ON.test(paragraph.text.slice(end, end + 8)));
   return [0, ...ends]
     .map((start, i) => sliceStrand(paragraph, start, ends[i]))
     .flatMap((sentence) =>
