@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PDFDocument, PDFString } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFString } from 'pdf-lib';
 import { clientOf } from './server';
 
 /** The real `serve` command under the watchdog, with its data, temporary files and web app in one `folder`. */
