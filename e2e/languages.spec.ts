@@ -1,4 +1,4 @@
-import { LANGUAGES } from '../core/src/utils/languages';
+import { LANGUAGE_NAMES, LANGUAGES } from '../core/src/utils/languages';
 import { button, explain, heading, openHome, sample } from './support/letters';
 import { keptForOffline } from './support/saved-notices';
 import { expect, test } from './support/test';
@@ -38,6 +38,18 @@ for (const language of LANGUAGES) {
     }
   });
 }
+
+test('a language that was never opened can be chosen offline', async ({ page, context }) => {
+  await page.goto('/');
+  const chunks = () => page.evaluate(() => document.scripts.length);
+  await expect.poll(chunks, { timeout: 30_000 }).toBeGreaterThanOrEqual(2 * LANGUAGES.length);
+  await keptForOffline(page);
+  await expect.poll(() => isEverythingKept(page)).toBe(true);
+  await context.setOffline(true);
+  await page.reload();
+  await page.getByText(LANGUAGE_NAMES.ht, { exact: true }).click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'ht');
+});
 
 /** Whether the service worker has caught up with the scripts that the page has loaded. */
 const isEverythingKept = (page) =>

@@ -18,7 +18,8 @@ export function NoticeRow({ notice, ...rest }: { notice: Notice; trailing?: Reac
   const { device } = useWords().words;
   const navigation = useAppNavigation();
   const { titleOf, dayText } = useNoticeWords();
-  const status = useNoticeStatus(notice.id) ?? notice.status;
+  const stored = useNoticeStatus(notice.id) ?? notice.status;
+  const status = stored === 'explained' && notice.facts?.kind === 'unreadable' ? 'failed' : stored;
   const { icon, color } = STATUS_LOOKS[status];
   return (
     <ListRow

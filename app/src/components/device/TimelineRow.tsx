@@ -8,6 +8,7 @@ import type { TimelineEvent } from '../../utils/records';
 import type { TimelineItem } from '../../utils/timeline';
 import { space } from '../../utils/tokens';
 import { IconBadge, List, ListRow, Row, Stack, Text } from '../ui';
+import { DateMarks } from './DateMarks';
 
 const BADGE = 36;
 const ICONS = { today: 'place', notice: 'letter', date: 'calendar', event: 'person' } as const;
@@ -46,7 +47,9 @@ export const TimelineRow = memo(function TimelineRow({ item, last, onOpenEvent }
               title={item.type === 'date' ? labelOf(item) : titleOf(item.notice)}
               subtitle={item.type === 'date' ? titleOf(item.notice) : undefined}
               onPress={() => navigation.navigate('Explanation', { noticeId: item.notice.id })}
-            />
+            >
+              {item.type === 'date' && <DateMarks date={item.date} />}
+            </ListRow>
           </List>
         )}
       </Stack>

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@notice/core';
 import { getPreferences, watchPreferences } from '../preferences';
 import { loadWording } from '../words';
 
@@ -17,13 +18,17 @@ async function keep() {
   }).observe({ type: 'resource', buffered: true });
 
   // Fetching these is what gets them kept: English for the rights card, and both weights of every font in use.
-  const fetchTheRest = () =>
-    void Promise.allSettled([
+  // The other languages follow one at a time, so that a phone can be handed to someone else offline.
+  async function fetchTheRest() {
+    await Promise.allSettled([
       loadWording('en'),
       loadWording(getPreferences().language),
       ...[...document.fonts].map((font) => font.load()),
-    ]).then(report);
-  fetchTheRest();
+    ]);
+    report();
+    for (const language of LANGUAGES) await loadWording(language).catch(() => undefined);
+  }
+  void fetchTheRest();
   watchPreferences(() => setTimeout(fetchTheRest, HEAD_START_MS));
   window.addEventListener('online', fetchTheRest);
 }
