@@ -146,3 +146,16 @@ test('anything that can be typed gets a reply', () => {
     { seed: 3, numRuns: 100 },
   );
 });
+
+test.each(['Where do I have to go?', 'Is it in person or online?'])(
+  'on a request for papers, "%s" quotes how to send them',
+  (question) => {
+    const way = 'Mail your answer to the address above, or upload it in your account.';
+    const facts = letter('uscis-rfe', {
+      dates: [dated('deadline')],
+      evidence: [{ ids: [], text: 'A birth certificate', page: 1 }],
+      lines: [quote('We need more evidence.'), quote(way)],
+    });
+    expect(ask(question, facts).text).toContain(way);
+  },
+);

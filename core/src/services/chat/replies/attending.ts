@@ -21,6 +21,8 @@ const WHAT_HAPPENS: Partial<Record<KindId, keyof Letter['say']['expect']>> = {
   'visa-interview': 'interview',
 };
 
+const WAY_TO_SEND = /\b(?:mail|send|submit|return|upload)\b.*\b(?:address|online|account|box|envelope|office)\b/i;
+
 const hasVisit = ({ explanation }: Letter) =>
   explanation.keyDates.some(({ kind }) => kind !== 'deadline' && kind !== 'other');
 
@@ -62,15 +64,30 @@ function whereToGo({ facts, say, quoted }: Letter) {
   return [place ? `${say.place.found}\n${place}` : say.place.notFound, facts.medium && say.place[facts.medium]];
 }
 
+/** On a letter that asks for papers, "where?" and "online?" are about sending them. */
+const asksForPapers = (letter: Letter) => !hasVisit(letter) && letter.facts.evidence.length > 0;
+
+function howToSend(letter: Letter) {
+  const { say, quote, facts } = letter;
+  const way = quote(facts.lines.filter(({ text }) => WAY_TO_SEND.test(text))) ?? say.place.notFound;
+  return { parts: [way, say.send.arrive, ...keyDate(letter)], links: [letter.contact] };
+}
+
 export const ATTENDING = {
   when: (letter) => ({ parts: allDates(letter), links: [letter.checker] }),
   dateOrder: (letter) => ({ parts: [letter.say.date.order, ...allDates(letter)] }),
   expiry: (letter) => ({ parts: endDates(letter) }),
-  where: (letter) => ({ parts: [...whereToGo(letter), ...keyDate(letter)], links: [letter.contact] }),
-  medium: (letter) => ({
-    parts: letter.facts.medium ? whereToGo(letter).reverse() : [letter.say.place.mediumNotFound],
-    links: [letter.contact],
-  }),
+  where: (letter) =>
+    asksForPapers(letter) && !letter.facts.place
+      ? howToSend(letter)
+      : { parts: [...whereToGo(letter), ...keyDate(letter)], links: [letter.contact] },
+  medium: (letter) =>
+    asksForPapers(letter)
+      ? howToSend(letter)
+      : {
+          parts: letter.facts.medium ? whereToGo(letter).reverse() : [letter.say.place.mediumNotFound],
+          links: [letter.contact],
+        },
   bring(letter) {
     const { facts, say } = letter;
     const [bring, send] = [listOf(facts.bring, letter), listOf(facts.evidence, letter)];
