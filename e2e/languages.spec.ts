@@ -41,7 +41,8 @@ for (const language of LANGUAGES) {
 
 test('a language that was never opened can be chosen offline', async ({ page, context }) => {
   await page.goto('/');
-  const chunks = () => page.evaluate(() => document.scripts.length);
+  const chunks = () =>
+    page.evaluate(() => performance.getEntriesByType('resource').filter(({ name }) => name.includes('/_expo/')).length);
   await expect.poll(chunks, { timeout: 30_000 }).toBeGreaterThanOrEqual(2 * LANGUAGES.length);
   await keptForOffline(page);
   await expect.poll(() => isEverythingKept(page)).toBe(true);
