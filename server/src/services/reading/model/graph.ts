@@ -9,6 +9,7 @@ export interface Tensor {
 
 export interface Node {
   opType: string;
+  domain?: string;
   input: string[];
   output: string[];
   attribute: proto.onnx.IAttributeProto[];
@@ -37,14 +38,28 @@ export class Graph {
   }
 
   /** Stores a tensor and returns its name. */
-  add({ shape, values }: Tensor): string {
+  add({ shape, values }: { shape: number[]; values: Float32Array | Int8Array }): string {
     const name = `slim_${this.constants.size}`;
     this.constants.set(name, {
       dims: shape,
-      dataType: onnx.TensorProto.DataType.FLOAT,
+      dataType: onnx.TensorProto.DataType[values instanceof Int8Array ? 'INT8' : 'FLOAT'],
       rawData: new Uint8Array(values.buffer),
     });
     return name;
+  }
+
+  /** A multiplication and an addition as a convolution, which keeps the runtime's fast memory layout. */
+  scaling(input: string, channels: number, factor: number, offset: number): Omit<Node, 'output'> {
+    const filled = (shape: number[], value: number) =>
+      this.add({ shape, values: new Float32Array(channels).fill(value) });
+    return {
+      opType: 'Conv',
+      input: [input, filled([channels, 1, 1, 1], factor), filled([channels], offset)],
+      attribute: [
+        { name: 'group', type: 2, i: channels },
+        { name: 'kernel_shape', type: 7, ints: [1, 1] },
+      ],
+    };
   }
 
   /** The one number that the node adds, multiplies or divides by. */
@@ -83,6 +98,7 @@ export class Graph {
     return onnx.ModelProto.encode({
       ...this.model,
       graph,
+      opsetImport: [...this.model.opsetImport, { domain: 'com.microsoft', version: 1 }],
       irVersion: Math.max(4, Number(this.model.irVersion)),
     }).finish();
   }

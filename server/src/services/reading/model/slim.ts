@@ -4,7 +4,7 @@ import { Graph, type Node, type Tensor } from './graph';
 // Each rewrite leaves the model's answers the same, and is skipped where the graph does not have its shape.
 
 /** The model for one grey channel, with fewer steps and, given `classes`, only those outputs. */
-export function slim(bytes: Uint8Array, classes?: number[]): Uint8Array {
+export function slim(bytes: Uint8Array, classes?: number[]): Graph {
   const graph = new Graph(bytes);
   takeGrey(graph);
   for (const convolution of graph.nodes.filter(({ opType }) => opType === 'Conv')) {
@@ -13,7 +13,7 @@ export function slim(bytes: Uint8Array, classes?: number[]): Uint8Array {
     if (activation) mergeScalingInto(graph, activation, graph.tensor(convolution.input[1])?.shape[0] ?? 0);
   }
   if (classes) keepClasses(graph, classes);
-  return graph.encode();
+  return graph;
 }
 
 const mapped = ({ shape, values }: Tensor, change: (value: number, i: number) => number) => ({
@@ -87,18 +87,8 @@ function mergeScalingInto(graph: Graph, activation: Node, channels: number) {
     ];
     return graph.remove(nodes);
   }
-  // A wider convolution pads with zeros, which the offset must not reach. As a convolution of its own, the scaling
-  // at least keeps the runtime's fast memory layout.
-  const filled = (shape: number[], value: number) =>
-    graph.add({ shape, values: new Float32Array(channels).fill(value) });
-  Object.assign(last, {
-    opType: 'Conv',
-    input: [...activation.output, filled([channels, 1, 1, 1], factor), filled([channels], offset)],
-    attribute: [
-      { name: 'group', type: 2, i: channels },
-      { name: 'kernel_shape', type: 7, ints: [1, 1] },
-    ],
-  });
+  // A wider convolution pads with zeros, which the offset must not reach.
+  Object.assign(last, graph.scaling(activation.output[0] ?? '', channels, factor, offset));
   graph.remove(nodes.slice(0, 1));
 }
 
