@@ -115,6 +115,12 @@ describe('the attorney flag', () => {
     expect(explain(letter(kind)).attorneyFlag).toBe(false);
   });
 
+  test('is set for a fee that a court orders, and for interview results that set a deadline', () => {
+    expect(explain(letter('asylum-annual-fee', { sender: 'court' })).attorneyFlag).toBe(true);
+    const dates = [dated('deadline', '2027-05-01')];
+    expect(explain(letter('uscis-naturalization-results', { dates })).attorneyFlag).toBe(true);
+  });
+
   test.each([
     [{ sender: 'benefits' }, false],
     [{ sender: 'enforcement' }, true],

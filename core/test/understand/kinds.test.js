@@ -46,6 +46,16 @@ describe.each(SAMPLES)('$kind', ({ kind, letter, nearMiss, dates, doubt }) => {
   });
 });
 
+// In wordings.txt, the first line of an entry says what it shows.
+test.each(entries('wordings').map(({ head, text }) => [...text.split(/\n([^]*)/, 2), head]))(
+  '%s',
+  async (_, body, head) => {
+    const [kind, sender, dates = '', doubt = ''] = head.split('|').map((part) => part.trim());
+    const facts = await read(`${LETTERHEADS[sender]}\n${body}`);
+    expect([facts.kind, keyDates(facts).join(', '), doubts(facts).join(', ')]).toEqual([kind, dates, doubt]);
+  },
+);
+
 test('a title survives lost spaces and a misread letter', async () => {
   const facts = await read(`${LETTERHEADS.uscis}\nNOTICEOF1NTENT TO DFNY\n\nYou must respond by 02/03/2027.`);
   expect(facts.kind).toBe('uscis-intent-to-deny');

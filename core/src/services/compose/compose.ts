@@ -27,7 +27,7 @@ export function compose(facts: Facts, words: Words, { language, today, allowList
   const { title, summary, why, action, next } = words.kinds[facts.kind];
   const { steps, senders, attorney, notes } = words.explanation;
   const agency = agencyOf(facts);
-  const reason = entry.attorney ?? (facts.kind === 'unknown-notice' ? concernOf(facts) : undefined);
+  const reason = entry.attorney ?? concernOf(facts, agency);
   const uncertain = facts.confidence < UNCERTAIN_BELOW || facts.doubts.length > 0;
   return {
     noticeType: facts.kind,
@@ -64,10 +64,14 @@ function agencyOf({ kind, sender }: Facts): Agency {
   return kind === 'unknown-notice' || isFromCourt ? sender : CATALOGUE[kind].agency;
 }
 
-/** Why a letter of no known kind still calls for an attorney. */
-function concernOf(facts: Facts): KindEntry['attorney'] {
-  if (facts.sender === 'enforcement') return 'ice';
-  if (facts.sender === 'court') return 'court';
+/** Why this letter calls for an attorney, where its kind alone does not. */
+function concernOf(facts: Facts, agency: Agency): KindEntry['attorney'] {
+  if (agency === 'enforcement') return 'ice';
+  if (agency === 'court') return 'court';
+  // Interview results that set a deadline are a request for evidence.
+  if (facts.kind === 'uscis-naturalization-results' && facts.dates.some(({ role }) => role === 'deadline'))
+    return 'answer';
+  if (facts.kind !== 'unknown-notice') return undefined;
   if (facts.mentionsRemoval) return 'removal';
   return facts.dates.some(isToActOn) || facts.periods.length ? 'unknown' : undefined;
 }

@@ -28,7 +28,11 @@ const SETS_A_LIMIT = cue(
   '^appeal (is )?due',
   'timely appeal',
 );
-const APPEAL_GIVEN_UP = cue('appeal ~ (waived|given up)', '(waived|waives|gave up) ~ appeal');
+const APPEAL_GIVEN_UP = cue(
+  'appeal ~ (waived|given up)',
+  '(waived|waives|gave up) ~ appeal',
+  '^(respondent |both parties )?waived$',
+);
 const APPEAL_KEPT = cue('reserved|reserves|kept');
 const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
 /** A log of check-ins gives days, and no times. */
@@ -65,10 +69,11 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
 }
 
 /** A decision need not have a deadline, but one that speaks of a time limit does. */
-function needOf(letter: Letter, { needs, periods }: KindCues): KindCues['needs'] {
+function needOf(letter: Letter, { needs, periods }: KindCues): keyof typeof NEEDS | undefined {
   if (needs === 'expiry' && letter.passages.some(({ text }) => OPEN_ENDED.test(text))) return undefined;
-  if (needs || !periods) return needs;
+  if (needs !== 'appeal' && (needs || !periods)) return needs;
   if (letter.find(APPEAL_GIVEN_UP).length && !letter.find(APPEAL_KEPT).length) return undefined;
+  if (needs) return 'deadline';
   const setsALimit = letter.find(SETS_A_LIMIT).some(({ passage }) => !passage.isSmallPrint && setsADuty(passage));
   return setsALimit ? 'deadline' : undefined;
 }

@@ -23,7 +23,10 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   // A browser's print stamp has a time of day too.
   const isExpected = hasTime && (setting.cues.event !== undefined || passage.isProse);
   if (isFormStamp(mention, setting.letter)) return 'history';
-  if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) return 'expiry';
+  if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) {
+    const isValidity = !passage.isProse || (wording.VALIDITY.test(passage.text) && !isPast(date, setting));
+    return isValidity ? 'expiry' : 'history';
+  }
   if (
     lead === 'valid-from' ||
     (/\bfrom\W*$/i.test(before) && /^\W*(?:to|through|until)\W*$/i.test(mention.after) && !setting.cues.event)
@@ -52,7 +55,8 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
         : 'deadline';
   if (isExpected || lead === 'event') return 'event';
   if (isCalledOff(mention, setting.letter)) return 'cancelled';
-  return /^\W*(?:is|as) (?:the|your) (?:last day|deadline|due date)/i.test(mention.after) ? 'deadline' : 'unknown';
+  if (/^\W*(?:is|as) (?:the|your) (?:last day|deadline|due date)/i.test(mention.after)) return 'deadline';
+  return !setting.cues.event && wording.RECITES.test(passage.text) ? 'history' : 'unknown';
 }
 
 /** What the nearest telling label, or the words leading up to the date, call it. */

@@ -44,11 +44,23 @@ export const NO_DUTY = cue(
   'office ~ (closed|closes|reopens?)',
 );
 
+/** Without these words, a span of dates in a sentence is that of a lease, a job or a fine. */
+export const VALIDITY = cue(
+  'valid|validity|authorized|authorization|approved|granted|admitted|paroled?|status|extended|extension|effective|deferred action',
+);
+/** The letter describes the holder's own papers, whose dates ask for nothing. */
+export const RECITES = cue(
+  '(you|petitioner|applicant|respondent) (also )?(submitted|provided|presented|stated|testified|listed|claimed)',
+  '(records?|evidence|letter|documents?) (shows?|indicates?|reflects?|states?)',
+  'lease|contract|insurance|licen(s|c)e|itinerary',
+);
+
 export const FORMER = cue(
   'previous(ly)?|original(ly)?|earlier|formerly|former|prior (date|hearing|appointment|interview)|old',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
   '(told|asked) you to',
+  'to (reschedule|move|postpone|continue|change|advance) (your|the) ~ (of|on|(set|scheduled) for)$',
   '(notice|letter) (which|that) set',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
 );

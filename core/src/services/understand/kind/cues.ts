@@ -32,8 +32,8 @@ const kindCuesSchema = z.strictObject({
   hints: phrases.transform((hints) => hints.map((phrase) => cue(phrase))),
   /** What a date with a time of day is on this kind. */
   event: z.enum(['hearing', 'biometrics', 'appointment']).optional(),
-  /** The date without which the answer is uncertain. */
-  needs: z.enum(['event', 'deadline', 'departure', 'expiry']).optional(),
+  /** The date without which the answer is uncertain. `appeal` is a deadline, unless the holder waived appeal. */
+  needs: z.enum(['event', 'deadline', 'appeal', 'departure', 'expiry']).optional(),
   /** A printed period to act within is a deadline on this kind. */
   periods: z.boolean().default(false),
 });

@@ -17,6 +17,8 @@ export interface Title {
 
 const TYPE_LABEL =
   /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
+/** "Receipt: IOE0912345678" is a label and its value. */
+const NUMBERED_FIELD = /^\w+ ?: ?[A-Z]{0,3}[\dO -]{8,}$/;
 const LISTS_OTHER_PAPERS = cue(
   '^(enclosures?|encl|enclosed|attachments?|cc|see|document)',
   '^(if|what|how|why|when|this is not|not a)',
@@ -48,7 +50,7 @@ export function headingsOf(letter: Letter): Heading[] {
     )
       return [];
     // "Denial - Form I-485" holds a title of its own before the dash.
-    const parts = passage.text.split(/ ?[|:(–—] ?| - /);
+    const parts = NUMBERED_FIELD.test(passage.text) ? [] : passage.text.split(/ ?[|:(–—] ?| - /);
     const below = neighbour(letter, passage, 'below');
     const wrapped =
       below && !below.isProse && Math.abs(below.size / passage.size - 1) < 0.3 ? [`${passage.text} ${below.text}`] : [];

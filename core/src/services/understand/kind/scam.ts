@@ -65,6 +65,6 @@ export function scamSignsOf(letter: Letter): Sign[] {
 const clauseUpTo = (text: string, end: number) =>
   text
     .slice(0, end)
-    .split(/;|\b(?:but|so|instead|only)\b|, (?=(?:you|send|pay|buy)\b)/i)
+    .split(/;|\b(?:but|so|instead|only)\b|, (?=(?:you|send|pay(?! ?pal)|buy)\b)/i)
     .at(-1) ?? '';
 const isRefusal = (rest: string) => /^[^;]{0,60}\b(?:not|never) (?:be )?accepted/i.test(rest);

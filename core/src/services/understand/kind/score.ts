@@ -47,7 +47,11 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
       const isNarrowed =
         cues.applications.includes(clues.application ?? '') && (broader?.points ?? 0) + like >= POINTS.statement;
       const total = points + like + (isNarrowed ? POINTS.application : 0);
-      const inherited = total >= OWN_TO_EXTEND ? (broader?.points ?? 0) : 0;
+      const isForAnother =
+        cues.applications.length > 0 &&
+        !titled &&
+        !cues.applications.includes(clues.application ?? cues.applications[0] ?? '');
+      const inherited = total >= OWN_TO_EXTEND && !isForAnother ? (broader?.points ?? 0) : 0;
       return {
         id,
         points: total < 0.5 ? 0 : total + inherited + senderPoints(cues, clues),

@@ -33,7 +33,7 @@ export function senderOf(letter: Letter): Sender {
   const mentions = Object.entries(SENDERS)
     .flatMap(([office, { names }]) => letter.find(names).map(({ passage }) => ({ office, passage })))
     .sort((a, b) => a.passage.index - b.passage.index);
-  const standalone = mentions.filter(({ passage }) => !passage.isProse);
+  const standalone = mentions.filter(({ passage }) => !passage.isProse && !passage.isItem);
   const letterhead = standalone.filter(({ passage }) => passage.depth < 0.2);
   const named = [letterhead, standalone, mentions].find((list) => list.length) ?? [];
 

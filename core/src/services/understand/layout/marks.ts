@@ -11,6 +11,7 @@ export interface Chosen extends Strand {
 
 const ANY_MARK = new RegExp(`[${Object.values(MARK).join('')}]`, 'g');
 const SHORT_OPTION = 3;
+const VERB = /\b(?:is|are|was|were|has|have)\b/;
 const TYPED_TICK = /[[(] ?[xX✓✔] ?[\])]/g;
 const TYPED_EMPTY = /\[[ _]{0,3}\]|\([ _]{0,3}\)/g;
 
@@ -51,6 +52,9 @@ export function chosenText(paragraph: Strand): Chosen {
 function endOfLastOption(text: string, start: number, before: string): number | undefined {
   const rest = text.slice(start);
   const sentence = /^[^]*?(?=[.;](?:\s|$))/.exec(rest)?.[0] ?? rest;
+  // Choices with no verb are the subject of the sentence: "☐ asylum ☐ withholding of removal was granted".
+  const verb = before.trim() && !VERB.test(before) && /^\s*[a-z]/.test(rest) ? sentence.search(VERB) : -1;
+  if (verb > 1) return start + verb;
   const count = before.trim().split(/\s+/).length;
   const words = [...sentence.matchAll(/\S+/g)];
   const last = words[count - 1];

@@ -13,7 +13,8 @@ const ENDS_OPEN =
 const LABEL_ENDS_OPEN = / (?:OF|AND|FOR|TO|THE|OR)$/;
 const ENDS_INSIDE_DATE = /(?:day,|\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d\d?,?)?|\d:\d\d)$/;
 const STARTS_LOWER_CASE = /^[\s_]*[a-z]{2,}(?![\w.]*[@/.]\w)/;
-const STARTS_ITEM = /^(?:[•·▪●○◦*–—-]\s?|[☒☐⍰]|\(?\d{1,2}[.)]\s|\(?[a-z]\)\s)/;
+const STARTS_ITEM =
+  /^(?:[•·▪●○◦*–—-]\s?|[☒☐⍰]|\(?\d{1,2}[.)]\s(?!(?:calendar |business |working )?(?:day|week|month|year)s?\b)|\(?[a-z]\)\s)/;
 const STARTS_LABEL = /^[A-Z][\w#/.-]*(?: [\w#/.()-]+){0,3} ?:(?!\d)/;
 const ONLY_MARKER = /^(?:[•·▪●○◦*–—☒☐⍰-]|\(?\w{1,2}[.)])$/;
 const STARTS_MARK = /^[☒☐⍰]/;
