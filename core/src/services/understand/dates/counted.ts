@@ -1,4 +1,4 @@
-import type { Day } from '../../../utils/calendar';
+import { type Day, daysBetween } from '../../../utils/calendar';
 import type { Facts } from '../../../utils/facts';
 import { minBy, uniqueBy } from '../../../utils/lists';
 import { spotOf } from '../layout/strand';
@@ -14,7 +14,12 @@ interface Starts {
   letterDate?: Mention;
   /** The dates already found, among them the hearing or appointment that a period can run back from. */
   dates: FoundDate[];
+  /** A scheduling order sets one duty after another. Other letters repeat one time limit in several ways. */
+  isSchedule: boolean;
 }
+
+/** Mailing days, weekends and holidays put a printed due date at most this far from the plain count. */
+const SLACK_DAYS = 17;
 
 export interface Counted extends Findings {
   periods: Facts['periods'];
@@ -29,13 +34,20 @@ export const asQuoted = ({ amount, unit, passage }: ActionPeriod) => ({
 /** Turns printed periods into deadlines. One that cannot be counted from a printed date is quoted, with a warning. */
 export async function countedDates(periods: ActionPeriod[], starts: Starts, verify: Verify): Promise<Counted> {
   const printed = starts.dates.filter(({ role }) => role === 'deadline');
-  // A printed due date is the letter's own count of its period.
-  const open = periods.filter(
-    (period) => period.anchor === 'event' || !printed.some((date) => coversPeriod(date, period)),
-  );
+  const sent = starts.letterDate?.date;
+  // A printed due date is the letter's own count of its period, unless the period ends at quite another time.
+  const isCountOf = (date: FoundDate, period: ActionPeriod) => {
+    if (!sent || period.passage.isSmallPrint || period.anchor === 'other' || period.anchor === 'printed') return true;
+    const days = daysBetween(countFrom(sent, period), date.date);
+    return starts.isSchedule && period.anchor === 'letter' ? Math.abs(days) <= 3 : days <= SLACK_DAYS;
+  };
+  const rivalsOf = (period: ActionPeriod) =>
+    period.anchor === 'event' ? [] : printed.filter((date) => coversPeriod(date, period));
+  const open = periods.filter((period) => !rivalsOf(period).some((date) => isCountOf(date, period)));
   // Of several periods for one purpose (30 days to reconsider, 90 to reopen), the shortest is the date to act by.
   const isShortest = (period: ActionPeriod) =>
     period.anchor === 'event' ||
+    (starts.isSchedule && period.anchor === 'letter') ||
     period ===
       minBy(
         open.filter((other) => isSameMatter(other, period)),
@@ -51,7 +63,8 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
     }
     const from = await startOf(period, starts, verify);
     const amountsIn = (text: string) => findPeriods(text).map(({ amount }) => String(amount));
-    if (!from || period.isGarbled || !(await verify(period.strand, String(period.amount), amountsIn))) {
+    const isAtOdds = rivalsOf(period).length > 0 && !(starts.isSchedule && period.anchor === 'letter');
+    if (!from || isAtOdds || period.isGarbled || !(await verify(period.strand, String(period.amount), amountsIn))) {
       counted.periods.push(asQuoted(period));
       counted.doubts.push({ reason: 'period-uncounted', spot });
       continue;
@@ -59,6 +72,8 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
     const { amount, unit, anchor, purpose, ifMailed } = period;
     const before = anchor === 'event';
     const date = countFrom(from, period, before ? -1 : 1);
+    // A period that had run out when the letter was written is part of its story.
+    if (!before && date <= (starts.letterDate?.date ?? '')) continue;
     if (printed.some((other) => other.date === date || (before && other.purpose === purpose))) continue;
     const byMail =
       ifMailed === undefined ? undefined : { amount: ifMailed, date: countFrom(from, { amount: ifMailed, unit }) };

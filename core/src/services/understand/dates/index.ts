@@ -70,7 +70,11 @@ export async function datesOf(
     cues.periods &&
     (cues.needs !== 'event' || anchor === 'event') &&
     (purpose !== 'depart' || GRANTS_TIME_TO_LEAVE.includes(kind));
-  const counted = await countedDates(periods.filter(isCounted), { mentions, letterDate, dates }, verify);
+  const counted = await countedDates(
+    periods.filter(isCounted),
+    { mentions, letterDate, dates, isSchedule: kind === 'court-filing-deadline' },
+    verify,
+  );
   const quoted = periods.filter(
     (period) =>
       !isCounted(period) &&

@@ -14,7 +14,7 @@ const WEEKDAYS = 'sunday monday tuesday wednesday thursday friday saturday'.spli
 
 // A 1 or 0 stands for a letter only inside a word: in "Apr 15" it belongs to the day, not to "Apri".
 const LOOK_ALIKES: Record<string, string> = {
-  o: '(?:o|(?<! )0)',
+  o: '(?:o|(?<! )0|0(?=ct))',
   i: '(?:[il]|(?<! )1)',
   l: '(?:(?<! )[li]|[li](?![0-9])|(?<! )1(?![0-9]))',
 };

@@ -88,6 +88,7 @@ function isFormStamp({ before, passage, labels }: Mention, letter: Letter): bool
 /** An appointment that the letter names only to move it or call it off. */
 function isCalledOff(mention: Mention, letter: Letter): boolean {
   const { passage, labels, before, after } = mention;
+  if (wording.ONCE_SET_FOR.test(before)) return true;
   const age = labels.map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label)).find(Boolean);
   if (age) return age === 'former';
   if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;

@@ -25,7 +25,7 @@ export const LEADS = {
     '(re)?scheduled|date and time|date time|day and date|time and hour|^when|come|present yourself|deliver|return',
   ),
   history: cue(
-    'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|of (entry|arrival|filing|admission))',
+    'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
     '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed)( (on|as of))?( or about)?( the)?$',
     'passport ~ expir(es|y|ation)( date)?',
     '(received|complete|completed|pending|accepted) ~ as of$',
@@ -63,6 +63,11 @@ export const FORMER = cue(
   'to (reschedule|move|postpone|continue|change|advance) (your|the) ~ (of|on|(set|scheduled) for)$',
   '(notice|letter) (which|that) set',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
+);
+/** Its last word would otherwise end "rescheduled … for", which announces the new date. */
+export const ONCE_SET_FOR = cue(
+  '(previously|originally|formerly|earlier|initially|had been|(that|which) was) (scheduled|set|booked|calendared) (for|on)$',
+  '(rescheduled|moved|changed|reset|postponed|cancell?ed) (your|the) ~ (scheduled|set|booked) (for|on)$',
 );
 export const CURRENT = cue(
   'new|now|instead$|revised|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',

@@ -51,7 +51,8 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   // Anyone can write about a letter; without a letterhead, only a letter's own title and words will do.
   if (!clues.sender.offices.length && best.points < SURE + 1 && !isFromAgency) return unsure('not-a-notice');
   const kind = KIND_IDS.find((id) => id === best.id);
-  if (!kind || kind === 'not-a-notice') return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
+  if (!kind || kind === 'not-a-notice' || kind === 'unknown-notice')
+    return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
     return unsure(ORDER, isCheckBoxOrder(letter) ? 'marks-unreadable' : 'kind-unsure');
   }
@@ -59,7 +60,9 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const rival = scores.find((score) => score !== best && !givesWay(score, best));
   const lead = best.points - (rival?.points ?? 0);
   const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
-  if (!best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
+  // A kind that also prints the winner's wording is named too, so points cannot tell the two apart.
+  const isContested = scores.some((score) => score.titled > 0 && score.points > ENOUGH && beats(score, best));
+  if (isContested || !best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }
 

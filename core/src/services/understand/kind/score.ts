@@ -51,10 +51,10 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
         cues.applications.length > 0 &&
         !titled &&
         !cues.applications.includes(clues.application ?? cues.applications[0] ?? '');
-      const inherited = total >= OWN_TO_EXTEND && !isForAnother ? (broader?.points ?? 0) : 0;
+      const inherited = total >= OWN_TO_EXTEND ? (broader?.points ?? 0) : 0;
       return {
         id,
-        points: total < 0.5 ? 0 : total + inherited + senderPoints(cues, clues),
+        points: total < 0.5 || isForAnother ? 0 : total + inherited + senderPoints(cues, clues),
         titled,
         isStated,
         isNamed: isNamed || (isNarrowed && (broader?.isNamed ?? false)),
