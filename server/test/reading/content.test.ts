@@ -61,6 +61,14 @@ describe('check boxes', () => {
     expect(marksOf(await firstPage(await pdfOf({ draw })))).toEqual(expected);
   });
 
+  it('are read where a text PDF draws them inside a line', async () => {
+    function inLine({ page, write, widthOf }) {
+      write('Asylum was      granted by the court', 72, 220);
+      page.drawRectangle({ x: 77 + widthOf('Asylum was'), y: 571, width: 10, height: 10, ...ink });
+    }
+    expect(textOf(await firstPage(await pdfOf({ draw: inLine })))).toContain(`was${MARK.empty}granted`);
+  });
+
   it('are found in small print on a phone photo, and not in its capital letters', async () => {
     const text = textOf(await firstPage(sample('removal-order.jpg')));
     expect(text).toContain(`${MARK.empty}givenupbybothsides${MARK.ticked}kept`);

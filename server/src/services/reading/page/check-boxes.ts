@@ -104,11 +104,11 @@ function squareBetween(strip: Strip, a: Stroke, b: Stroke): Square | undefined {
   const aspect = (right - left + 1) / side;
   if (side < SIDE.least || aspect < 0.86 || aspect > 1.2) return undefined;
   const isJoinedAt = (row: number) => {
-    const columns = Array.from({ length: right - left - 1 }, (_, i) => left + 1 + i);
-    return (
-      columns.filter((column) => !inkShare(strip, { left: column, right: column, top: row - 1, bottom: row + 1 }))
-        .length <= 1
-    );
+    let breaks = 0;
+    for (let column = left + 1; column < right && breaks <= 1; column++) {
+      if (!inkShare(strip, { left: column, right: column, top: row - 1, bottom: row + 1 })) breaks++;
+    }
+    return breaks <= 1;
   };
   if (!isJoinedAt(top) || !isJoinedAt(bottom)) return undefined;
   const gap = Math.ceil(side / 5);

@@ -8,6 +8,7 @@ import { findLines } from './find-lines';
 import { alreadyFlat, flatten, type Flattening } from './flatten';
 import { pageOf, type Piece } from './lines';
 import { withMissedWords } from './missed-words';
+import { levelCurve, placesForABox } from './printed-lines';
 import type { Character } from './recognise';
 import type { Cut } from './strip';
 
@@ -35,17 +36,13 @@ export const readPage = (pool: Pool, page: OpenedPage) =>
 
 async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadPage> {
   const flat = alreadyFlat(image);
-  // Boxes that are drawn, and not typed, are in no text layer.
-  const curves = pieces.map(({ left, right, middle, height }) => ({
-    points: [left, right].map((x) => ({ x, y: middle })),
-    height,
-  }));
-  const boxes = await inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 1);
+  const places = pieces.flatMap(placesForABox);
+  const boxes = await inBatches(pool, places, (batch) => pool.run('checkBoxes', image, batch), 1);
   return {
     image,
     flat,
-    curves,
-    reading: pageOf(pieces, placed(curves, boxes, flat), { width: flat.width, height: flat.height, source: 'text' }),
+    curves: pieces.map((piece) => levelCurve(piece, piece.left, piece.right)),
+    reading: pageOf(pieces, placed(places, boxes, flat), { width: flat.width, height: flat.height, source: 'text' }),
   };
 }
 
