@@ -2,8 +2,10 @@
 export function occursWithSlips(phrase: string, text: string, slips: number): boolean {
   // With n slips, one of n + 1 pieces is intact: a cheap way to pass over nearly every text.
   const pieceLength = Math.floor(phrase.length / (slips + 1));
-  const pieces = Array.from({ length: slips + 1 }, (_, i) => phrase.slice(i * pieceLength, (i + 1) * pieceLength));
-  if (!pieces.some((piece) => text.includes(piece))) return false;
+  let broken = 0;
+  while (!text.includes(phrase.slice(broken * pieceLength, (broken + 1) * pieceLength))) {
+    if (++broken > slips) return false;
+  }
 
   let costs = Array.from({ length: phrase.length + 1 }, (_, i) => i);
   for (const character of text) {

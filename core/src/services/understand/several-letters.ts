@@ -3,16 +3,17 @@ import { aNumbersOf, differsClearly } from './details/numbers';
 import { cluesOf } from './kind/clues';
 import { recognise } from './kind';
 import { KIND_CUES } from './kind/cues';
+import { senderOf } from './kind/sender';
 import { layOut, type Page } from './layout/letter';
 
 /** Whether the pages are of different letters: each is plainly a kind of its own, or they are about different people. */
 export function areSeveralLetters(pages: Page[]): boolean {
   if (pages.length < 2) return false;
-  const fronts = pages.flatMap((page) => {
-    const letter = layOut([page]);
-    const clues = cluesOf(letter);
-    const { kind, doubt } = clues.sender.isOnLetterhead ? recognise(letter, clues) : { kind: undefined, doubt: true };
-    return kind && !doubt ? [{ kind, people: aNumbersOf(letter) }] : [];
+  const headed = pages.map((page) => layOut([page])).filter((letter) => senderOf(letter).isOnLetterhead);
+  if (headed.length < 2) return false;
+  const fronts = headed.flatMap((letter) => {
+    const { kind, doubt } = recognise(letter, cluesOf(letter));
+    return doubt ? [] : [{ kind, people: aNumbersOf(letter) }];
   });
   return fronts.some((a, i) =>
     fronts.slice(i + 1).some((b) => !belongTogether(a.kind, b.kind) || areStrangers(a.people, b.people)),

@@ -12,6 +12,7 @@ export interface Heading {
 export interface Title {
   /** Squashed pieces that must appear in this order. */
   pieces: string[];
+  joined: string;
   isWhole: boolean;
 }
 
@@ -27,7 +28,8 @@ const LISTS_OTHER_PAPERS = cue(
 /** Spells out a title's choices: `notice of (denial|decision)` gives two titles. */
 export function titleOf(phrase: string): Title[] {
   const choice = /\(([^()]*)\)/.exec(phrase);
-  if (!choice) return [{ pieces: phrase.split('~').map(squash), isWhole: phrase.startsWith('=') }];
+  if (!choice)
+    return [{ pieces: phrase.split('~').map(squash), joined: squash(phrase), isWhole: phrase.startsWith('=') }];
   return (choice[1] ?? '').split('|').flatMap((option) => titleOf(phrase.replace(choice[0], option)));
 }
 
@@ -73,11 +75,11 @@ export function titleStrength(titles: Title[], headings: Heading[]): number {
   return best;
 }
 
-function likeness({ pieces, isWhole }: Title, letters: string): number {
-  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+function likeness({ pieces, joined, isWhole }: Title, letters: string): number {
+  const { length } = joined;
   const slips = Math.floor(length / 11);
   if (letters.length < length - slips || (isWhole && letters.length > length + slips)) return 0;
   let from = 0;
   if (pieces.every((piece) => (from = letters.indexOf(piece, from) + 1))) return 1;
-  return slips && occursWithSlips(pieces.join(''), letters, slips) ? 0.8 : 0;
+  return slips && occursWithSlips(joined, letters, slips) ? 0.8 : 0;
 }

@@ -127,6 +127,7 @@ function readsAsProse(text: string): boolean {
   const words = text.split(/\s+/);
   const lowerCase = words.filter((word) => /^[a-z]{2}/.test(word)).length;
   if (/[a-z]{2}[.!?]$/.test(text) && lowerCase >= 2) return true;
+  if (/\d{2}\.$/.test(text) && lowerCase >= 4) return true;
   return words.length > 16 || (words.length > 7 && (lowerCase > words.length / 2 || /[A-Z]{2}\.$/.test(text)));
 }
 

@@ -15,12 +15,12 @@ export interface Strand {
 
 export const strandOf = (cell: Cell): Strand => ({
   text: cell.text,
-  sources: Array.from({ length: cell.text.length }, (_, index) => ({ cell, index })),
+  sources: cell.text.split('').map((_, index) => ({ cell, index })),
 });
 
 export const joinStrands = (strands: Strand[]): Strand => ({
   text: strands.map(({ text }) => text).join(' '),
-  sources: strands.flatMap(({ sources }, i) => (i ? [undefined, ...sources] : sources)),
+  sources: (strands[0]?.sources ?? []).concat(...strands.slice(1).flatMap(({ sources }) => [[undefined], sources])),
 });
 
 /** A part of the strand, without spaces at its ends. */
@@ -31,7 +31,8 @@ export function sliceStrand(strand: Strand, start: number, end = strand.text.len
   return { text, sources: strand.sources.slice(from, from + text.length) };
 }
 
-export const cellsOf = (strand: Strand) => unique(strand.sources.flatMap((source) => (source ? [source.cell] : [])));
+export const cellsOf = ({ sources }: Strand) =>
+  unique(sources.filter((source, i) => source?.cell !== sources[i + 1]?.cell).flatMap((source) => source?.cell ?? []));
 
 /** The confidence of the least certain letter or digit. */
 export const weakestOf = (strand: Strand) =>
