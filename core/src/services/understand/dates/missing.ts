@@ -28,6 +28,8 @@ const SETS_A_LIMIT = cue(
   '^appeal (is )?due',
   'timely appeal',
 );
+/** In whatever sentence it stands, a period that runs from this letter must not vanish without a word. */
+const RUNS_FROM_LETTER = cue('(days|months?|years?) (of|from|after) ~ this (letter|notice|decision|order)');
 const APPEAL_GIVEN_UP = cue(
   'appeal ~ (waived|given up)',
   '(waived|waives|gave up) ~ appeal',
@@ -75,5 +77,7 @@ function needOf(letter: Letter, { needs, periods }: KindCues): keyof typeof NEED
   if (letter.find(APPEAL_GIVEN_UP).length && !letter.find(APPEAL_KEPT).length) return undefined;
   if (needs) return 'deadline';
   const setsALimit = letter.find(SETS_A_LIMIT).some(({ passage }) => !passage.isSmallPrint && setsADuty(passage));
-  return setsALimit ? 'deadline' : undefined;
+  return setsALimit || letter.find(RUNS_FROM_LETTER).some(({ passage }) => !passage.isSmallPrint)
+    ? 'deadline'
+    : undefined;
 }

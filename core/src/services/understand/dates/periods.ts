@@ -71,11 +71,12 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       const after = passage.text.slice(period.end);
       if (!OPENS_PERIOD.test(before) && !RUNS_FROM.test(after) && !RUNS_BACK.test(after)) return [];
       if (!setsADuty(passage) || isOtherPartys({ labels: [before], passage }, letter)) return [];
-      const purpose = ENDS_STATUS.test(before) ? 'status-ends' : purposeOf(before, after);
-      if (!purpose) return [];
       // "30 days (33 days if mailed) from the date of this letter" names its start once, after both.
       const last = printed.slice(i).findLast((other) => other.start - period.end < 60) ?? period;
       const anchor = anchorOf(RUNS_FROM.test(after) || RUNS_BACK.test(after) ? after : passage.text.slice(last.end));
+      // A period that runs from this very letter is a time limit, whatever its verb.
+      const purpose = purposeOf(before, after) ?? (anchor === 'letter' ? 'respond' : undefined);
+      if (!purpose) return [];
       const strand = sliceStrand(passage, period.start, period.end);
       return { ...period, passage, strand, anchor, purpose };
     });
@@ -86,6 +87,7 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
 }
 
 function purposeOf(before: string, after: string): DateFact['purpose'] {
+  if (ENDS_STATUS.test(before)) return 'status-ends';
   const sentence = `${before} ${after}`;
   if (PURPOSES.appeal.test(before) || /^[^.;]{0,90}\bto (?:file an? )?(?:appeal|motion)/i.test(after)) return 'appeal';
   const purpose =

@@ -5,7 +5,7 @@ import { KIND_IDS, type KindId } from '../../../utils/kinds';
 import type { Letter } from '../layout/letter';
 import type { Clues } from './clues';
 import { KIND_CUES } from './cues';
-import { isCheckBoxOrder, isOnlyOutcome, isOutcome, ORDER } from './orders';
+import { isCheckBoxOrder, isOnlyOutcome, isOutcome, onlyOrdersAFiling, ORDER } from './orders';
 import { scamSignsOf } from './scam';
 import { beats, type Score, scoreKinds } from './score';
 
@@ -53,6 +53,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const kind = KIND_IDS.find((id) => id === best.id);
   if (!kind || kind === 'not-a-notice' || kind === 'unknown-notice')
     return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
+  if (kind === ORDER && onlyOrdersAFiling(scores, letter)) return unsure('court-filing-deadline');
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
     return unsure(ORDER, isCheckBoxOrder(letter) ? 'marks-unreadable' : 'kind-unsure');
   }

@@ -8,6 +8,7 @@ import { beats, type Score } from './score';
 
 export const ORDER = 'court-order-unclear';
 const OUTCOME = cue('removed|granted|denied|terminated|dismissed|depart|voluntarily|absentia');
+const APPEAL = cue('appeals?');
 /** What the choices look like when their boxes were not seen at all. */
 const BARE_CHOICES = cue('granted (# |x |y )?denied');
 
@@ -25,3 +26,9 @@ export function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boo
   const statements = (KIND_CUES[best.id]?.says ?? []).flatMap((statement) => statementsOf(letter, statement));
   return !isCheckBoxOrder(letter) || best.titled > 0 || statements.some(({ passage }) => passage.isTicked);
 }
+
+/** A final order also tells of something to file, but that is its appeal. */
+export const onlyOrdersAFiling = (scores: Score[], letter: Letter) =>
+  scores.some(({ id, isStated }) => id === 'court-filing-deadline' && isStated) &&
+  !isCheckBoxOrder(letter) &&
+  !letter.find(APPEAL).length;
