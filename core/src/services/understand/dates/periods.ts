@@ -43,7 +43,7 @@ const NO_DEADLINE = cue(
   '(we|uscis|office|it|court|board) (will|should|usually|normally|generally|expects? to) (mail|send|issue|notify|decide|contact|schedule|make|take|resume|review)',
   'you (should|will) (receive|get|hear)',
   '(uscis|we) (had|has|have|does|do) not (made|make|decided?)',
-  '(were|was) (given|granted|allowed|afforded|advised|due|required|issued|sent|notified|told)',
+  '(were|was) (given|granted|allowed|afforded|advised|due (on|by|within|in|no later|not later|#)|required|issued|sent|notified|told)',
   '(gave|allowed|advised|notified|informed|afforded|asked) you',
   '(you|petitioner|applicant) (did not|failed to|had)',
   '(should|if) you (miss|fail to appear|do not appear)',

@@ -12,6 +12,7 @@ export interface Chosen extends Strand {
 const ANY_MARK = new RegExp(`[${Object.values(MARK).join('')}]`, 'g');
 const SHORT_OPTION = 3;
 const VERB = /\b(?:is|are|was|were|has|have)\b/;
+const LAST_VERB = new RegExp(`${VERB.source}[ :]*$`);
 const TYPED_TICK = /[[(] ?[xX✓✔] ?[\])]/g;
 const TYPED_EMPTY = /\[[ _]{0,3}\]|\([ _]{0,3}\)/g;
 
@@ -34,11 +35,16 @@ export function chosenText(paragraph: Strand): Chosen {
     const start = mark.index + 1;
     const next = marks[i + 1]?.index;
     const before = i ? paragraph.text.slice((marks[i - 1]?.index ?? 0) + 1, mark.index) : '';
-    const end = next ?? (i === 0 && leadsParagraph ? undefined : endOfLastOption(paragraph.text, start, before));
+    // Two rows of choices can meet at their verb: "☐ asylum ☐ withholding was ☐ granted ☐ denied".
+    const verb = paragraph.text.slice(start, next).search(LAST_VERB);
+    const end =
+      next && i > 0 && verb > 1
+        ? start + verb
+        : (next ?? (i === 0 && leadsParagraph ? undefined : endOfLastOption(paragraph.text, start, before)));
     const option = sliceStrand(paragraph, start, end);
     if (mark[0] === MARK.ticked) kept.push(option);
     else (mark[0] === MARK.unclear ? unclear : rejected).push(option.text);
-    if (next === undefined && end !== undefined) kept.push(sliceStrand(paragraph, end));
+    if (end !== next && end !== undefined) kept.push(sliceStrand(paragraph, end, next));
   });
   return {
     ...joinStrands(kept.filter(({ text }) => text)),
