@@ -58,8 +58,9 @@ export function chosenText(paragraph: Strand): Chosen {
 function endOfLastOption(text: string, start: number, before: string): number | undefined {
   const rest = text.slice(start);
   const sentence = /^[^]*?(?=[.;](?:\s|$))/.exec(rest)?.[0] ?? rest;
-  // Choices with no verb are the subject of the sentence: "☐ asylum ☐ withholding of removal was granted".
-  const verb = before.trim() && !VERB.test(before) && /^\s*[a-z]/.test(rest) ? sentence.search(VERB) : -1;
+  // Twin choices with no verb are the subject of the sentence: "☐ early departure ☐ late departure was granted".
+  const isTwin = (before.match(/[a-z]{5,}/g) ?? []).some((word) => sentence.split(VERB)[0]?.includes(word));
+  const verb = isTwin && !VERB.test(before) && /^\s*[a-z]/.test(rest) ? sentence.search(VERB) : -1;
   if (verb > 1) return start + verb;
   const count = before.trim().split(/\s+/).length;
   const words = [...sentence.matchAll(/\S+/g)];
