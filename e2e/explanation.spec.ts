@@ -140,3 +140,10 @@ test("the sample letter is really read, is marked, and stays out of the user's d
   await expect(page.getByTestId('notice-row')).toContainText(words.device.notices.sample);
   await expect(page.getByTestId('date-row')).toHaveCount(0);
 });
+
+test('the original of a PDF is drawn, page by page', async ({ page }) => {
+  const { words } = await openHome(page);
+  await explain(page, words, [sample('evidence-request.pdf')]);
+  await button(page, words.explanation.seeLetter).click();
+  await expect(page.getByRole('img', { name: /^Page [12]$/ })).toHaveCount(2);
+});

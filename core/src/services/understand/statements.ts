@@ -11,6 +11,7 @@ const CONDITION = cue(
   '(failure|failing) to',
   'otherwise',
   '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
+  '(when|once|as soon as) (it|one|they)',
   '^(after|before) (you|your)',
   '(anyone|someone|people|those|persons?|aliens?|applicants?|respondents?) (who|that|whose)',
   '^(a person|an alien|anyone|someone|any)',

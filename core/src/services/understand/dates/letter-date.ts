@@ -60,7 +60,7 @@ const NAMES_ANOTHER_DATE = cue(
   'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
   '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',
   'date (and|of) (time|hearing|interview|appointment)',
-  'charging document|reported|next',
+  'charging document|reported|next|paid',
 );
 
 /** A neighbouring cell's label is not this date's when a nearer label already names another date. */

@@ -8,6 +8,7 @@ import { setsADuty } from './periods';
 import type { FoundDate } from './printed';
 import type { Mention } from './mentions';
 import { looseTimes, orphanTime } from './times';
+import { CURRENT } from './wording';
 
 const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
 export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
@@ -39,6 +40,8 @@ const APPEAL_KEPT = cue('reserved|reserves|kept');
 const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
 /** A log of check-ins gives days, and no times. */
 const CHECK_IN_LOG = cue('^next report(ing)? date$');
+/** How many passages above a date the words that announce it can stand. */
+const HEADING_REACH = 3;
 const OPEN_ENDED = /\bD\/S\b|duration of status/i;
 
 /** What is missing or at odds, once every date has its role. */
@@ -57,6 +60,14 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
   // Two days for one hearing: one of them was moved, and the letter's words did not say which.
   if (unique(events.map(({ role }) => role)).length < events.length)
     return [{ reason: 'date-conflict', spot: events[1]?.spot }];
+  const isNew = ({ date, labels, passage }: Mention) =>
+    events.some((event) => event.date === date) &&
+    [
+      ...labels,
+      ...letter.passages.slice(Math.max(0, passage.index - HEADING_REACH), passage.index).map(({ text }) => text),
+    ].some((text) => CURRENT.test(text));
+  if (cues.callsOff && events.length && !mentions.some(isNew))
+    return [{ reason: 'date-role-unknown', spot: events[0]?.spot }];
   // The only date stands before the words that promise a new one, so it is the old one.
   const promise = letter.find(ANNOUNCES_ANOTHER).find(({ passage }) => !passage.isSmallPrint)?.passage;
   const isAfterPromise = ({ date, passage }: Mention) =>

@@ -14,7 +14,12 @@ const TIME_LABEL = cue(
   '^((new|appointment|interview|hearing|report|reporting|arrival|start|ceremony|check in|local) )*(time|hour)',
   '^at$',
 );
-const OFFICE_HOURS = cue('monday (through|to|thru) friday', '(office|business|window|lobby) hours', 'open');
+const OFFICE_HOURS = cue(
+  'mon(day)? (through |to |thru )?fri(day)?',
+  '(office|business|window|lobby) hours',
+  'hours of operation',
+  'open',
+);
 const ANNOUNCES_TIME = cue('(begins?|starts?|time is|report|appear|arrive|be there|come) ~ (at|by)?');
 /** How many passages from its date a time can stand in a table. */
 const NEARBY = 8;

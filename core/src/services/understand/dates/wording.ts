@@ -26,7 +26,7 @@ export const LEADS = {
   ),
   history: cue(
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
-    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed)( (on|as of))?( or about)?( the)?$',
+    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid)( (on|as of))?( or about)?( the)?$',
     'passport ~ expir(es|y|ation)( date)?',
     '(received|complete|completed|pending|accepted) ~ as of$',
   ),

@@ -19,7 +19,7 @@ export interface Score {
 const POINTS = { title: 7, form: 5, application: 3, statement: 4, furtherStatement: 1.5, hint: 0.7, likeness: 4.5 };
 /** A letter this like a kind's examples gets all the points for likeness, unless it is more like another's. */
 const PLAIN_LIKENESS = 0.16;
-const SENDER_POINTS = { same: 2, possible: 0.5, other: -6 };
+const SENDER_POINTS = { same: 2, possible: 0.5, other: -8 };
 const SMALL_PRINT_SHARE = 0.3;
 const MOST_HINTS = 3;
 /** What a kind must show of its own to take over the evidence of the kind that it extends. */

@@ -45,9 +45,10 @@ export interface Page extends PageReading {
   number: number;
 }
 
-// A full stop ends a sentence unless it closes an initial or a short form, as in "U.S. Embassy" or "Jan. 5".
+// A full stop ends a sentence unless it closes an initial or a short form, as in "U.S. Embassy" or "Jan. 5",
+// or is a misread comma, as in "Friday. June 4".
 const SENTENCE_END =
-  /(?<!\b(?:[A-Za-z]|No|Mr|Mrs|Ms|Dr|St|Ste|Ave|Blvd|Rd|Rm|Apt|Rev|Sec|Dept|Hon|Esq|Inc|vs|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri)|^\d{1,2})[.!?]["”)]?(?= ?[A-Z][A-Za-z ]| [01][a-z]| \()|(?<=\b[ap]\. ?m)\.(?= (?:The|You|If|Please|This|That|We|Bring|It|Your)\b)/gi;
+  /(?<!\b(?:[A-Za-z]|No|Mr|Mrs|Ms|Dr|St|Ste|Ave|Blvd|Rd|Rm|Apt|Rev|Sec|Dept|Hon|Esq|Inc|vs|Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec|Mon|Tue|Wed|Thu|Fri)|^\d{1,2})(?!(?<=day)\. ?[A-Z][a-z]+\.? \d)[.!?]["”)]?(?= ?[A-Z][A-Za-z ]| [01][a-z]| \()|(?<=\b[ap]\. ?m)\.(?= (?:The|You|If|Please|This|That|We|Bring|It|Your)\b)/gi;
 /** Work on a sentence grows with its length squared, so text with no full stops is cut into pieces. */
 const LONGEST_SENTENCE = /[^]{1,1000}/g;
 /** A small letter after a full stop, except those whose capital looks the same in a photo. */

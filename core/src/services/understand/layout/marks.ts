@@ -13,6 +13,7 @@ const ANY_MARK = new RegExp(`[${Object.values(MARK).join('')}]`, 'g');
 const SHORT_OPTION = 3;
 const VERB = /\b(?:is|are|was|were|has|have)\b/;
 const LAST_VERB = new RegExp(`${VERB.source}[ :]*$`);
+const FIRST_BOX_LOST = new RegExp(`\\b(granted) ${ANY_MARK.source} +denied`, 'i');
 const TYPED_TICK = /[[(] ?[xX✓✔] ?[\])]/g;
 const TYPED_EMPTY = /\[[ _]{0,3}\]|\([ _]{0,3}\)/g;
 
@@ -26,10 +27,21 @@ export const withTypedMarks = (text: string) =>
 export function chosenText(paragraph: Strand): Chosen {
   const seen = [...paragraph.text.matchAll(ANY_MARK)];
   // Choices come in rows or lead a line. One box after a word is a misread letter, and must not hide what follows.
-  const marks = seen.length === 1 && /[A-Za-z] ?$/.test(paragraph.text.slice(0, seen[0]?.index)) ? [] : seen;
+  const marks =
+    seen.length === 1 &&
+    !FIRST_BOX_LOST.test(paragraph.text) &&
+    /[A-Za-z] ?$/.test(paragraph.text.slice(0, seen[0]?.index))
+      ? []
+      : seen;
   const kept = [sliceStrand(paragraph, 0, marks[0]?.index)];
   const unclear: string[] = [];
   const rejected: string[] = [];
+  // In "was granted ☒ denied" the first box was not seen. It is empty if another is ticked, and else unknown.
+  const unboxed = marks.length ? FIRST_BOX_LOST.exec(paragraph.text) : null;
+  if (unboxed?.[1] && unboxed.index < (marks[0]?.index ?? 0)) {
+    kept[0] = sliceStrand(paragraph, 0, unboxed.index);
+    (marks.some(([mark]) => mark === MARK.ticked) ? rejected : unclear).push(unboxed[1]);
+  }
   const leadsParagraph = !/\p{L}{2}/u.test(kept[0]?.text ?? '');
   marks.forEach((mark, i) => {
     const start = mark.index + 1;
