@@ -181,3 +181,15 @@ describe('the set of pages', () => {
     expect([facts.kind, doubts(facts)]).toEqual(['unreadable', ['pdf-form']]);
   });
 });
+
+test("a browser's print stamp is no hearing", async () => {
+  expect(await answer(`1/5/27, 10:15 AM\n${hearing('Your hearing is on June 1, 2027 at 1:00 PM.')}`)).toEqual([JUNE]);
+});
+
+test('of two dates under misread labels, a period runs from the later', async () => {
+  const letter = request(
+    'You must respond within 30 days of this notice.',
+    'Recdved Date     Notikee Date\n03/02/2026       01/04/2027',
+  );
+  expect(await answer(letter)).toEqual(['deadline 2027-02-03 counted']);
+});

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../../../utils/calendar';
+import { addDays, type Day, daysBetween } from '../../../utils/calendar';
 import { cue } from '../../../utils/cue';
 import { minBy } from '../../../utils/lists';
 import type { Letter } from '../layout/letter';
@@ -29,6 +29,12 @@ export const SERVED = cue(
 /** A post-dated letter is possible; one from next month is an appointment. */
 const DAYS_AHEAD = 10;
 const HEAD_OF_PAGE = 0.3;
+/** The rank of a date that stands alone at the head of the letter. */
+const DATELINE = 2;
+
+/** A browser prints the day and time in the page's top margin. */
+export const isPrintStamp = ({ passage }: Mention) =>
+  passage.depth < 0.01 && /^\d\d?\/\d\d?\/\d{2,4} ?[,.] ?\d\d?:\d\d/.test(passage.text);
 
 /** The letter's own date, against which other dates are past or future and from which periods run. */
 export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): Mention | undefined {
@@ -47,12 +53,16 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
     if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels) && !isTimed(mention)) return isAtHead ? 1 : 3;
     // A dateline stands alone, or before the next field's label.
     const isBare = !/[a-z]{2}/i.test(before + after.replace(/^\s*[A-Z][\w .#]{0,24}:.*/, ''));
-    if (isAtHead && isBare && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return 2;
+    if (isAtHead && isBare && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return DATELINE;
     if (DECIDED.test(before)) return 4;
     return labels.some((text) => SERVED.test(text)) ? 5 : Infinity;
   };
   const ranked = mentions.map((mention) => ({ mention, rank: rankOf(mention) })).filter(({ rank }) => rank < Infinity);
-  return minBy(ranked, ({ rank }) => rank)?.mention;
+  const best = minBy(ranked, ({ rank }) => rank);
+  if (best?.rank !== DATELINE || !/^[A-Z][a-z]+(?: \w+)?$/.test(best.mention.labels[0] ?? '')) return best?.mention;
+  // In a row of dates under labels that are not known, the letter's own is the latest: it tells of the others.
+  const bare = ranked.filter(({ rank }) => rank === DATELINE).map(({ mention }) => mention);
+  return minBy(bare, ({ date }) => (date && date <= today ? daysBetween(date, today) : Number.MAX_VALUE));
 }
 
 const BIRTH = cue('birth|born|dob');

@@ -21,6 +21,8 @@ export interface Mention {
 
 const LONGEST_LABEL = 90;
 const ROWS_UNDER_A_HEADER = 6;
+/** In lines. */
+const TALLEST_ROW = 4;
 
 export function mentionsOf(letter: Letter): Mention[] {
   return letter.passages.flatMap((passage) => {
@@ -57,9 +59,11 @@ const isCaption = ({ text }: Passage) => /^\(.*\)$/.test(text);
 
 /** The passage above, or the header of a column of bare dates. */
 function headerAbove(letter: Letter, passage: Passage): Passage | undefined {
-  let above = neighbour(letter, passage, 'above');
-  for (let row = 0; above && row < ROWS_UNDER_A_HEADER && findDates(above.text)[0]?.start === 0; row++) {
-    above = neighbour(letter, above, 'above');
+  let top = passage;
+  for (let row = 0; row < ROWS_UNDER_A_HEADER; row++) {
+    const above = neighbour(letter, top, 'above', top.box, TALLEST_ROW);
+    if (!above || findDates(above.text)[0]?.start !== 0) break;
+    top = above;
   }
-  return above;
+  return neighbour(letter, top, 'above');
 }

@@ -8,7 +8,7 @@ import { setsADuty } from './periods';
 import type { FoundDate } from './printed';
 import type { Mention } from './mentions';
 import { looseTimes, orphanTime } from './times';
-import { CURRENT } from './wording';
+import { CALLS_FOR, CURRENT } from './wording';
 
 const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
 export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
@@ -38,6 +38,7 @@ const APPEAL_GIVEN_UP = cue(
 );
 const APPEAL_KEPT = cue('reserved|reserves|kept');
 const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
+const STANDS = cue('remains?|stands|unchanged|still|not (changed|affected)');
 /** A log of check-ins gives days, and no times. */
 const CHECK_IN_LOG = cue('^next report(ing)? date$');
 /** How many passages above a date the words that announce it can stand. */
@@ -76,7 +77,14 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
     return [{ reason: 'date-missing', spot: spotAround(promise) }];
   const untimed = events.find(({ time }) => !time);
   // A kind that calls nobody in more likely recalls a hearing than sets one.
-  if (untimed && !cues.event && !looseTime) return [{ reason: 'date-role-unknown', spot: untimed.spot }];
+  const isCalledFor = (event: FoundDate) =>
+    event.time &&
+    mentions.some(
+      ({ date, passage }) =>
+        date === event.date && (!passage.isProse || CALLS_FOR.test(passage.text) || STANDS.test(passage.text)),
+    );
+  const recalled = cues.event ? undefined : events.find((event) => !isCalledFor(event));
+  if (recalled) return [{ reason: 'date-role-unknown', spot: recalled.spot }];
   const needsTime = needs === 'event' && !letter.find(CHECK_IN_LOG).length;
   return untimed && (needsTime || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
 }

@@ -10,7 +10,7 @@ import { findTimes, militaryTimeAt } from './parse-time';
 import { leadOf, type Role, roleOf, type Setting } from './roles';
 import { type FoundTime, timeFor } from './times';
 import type { Verify } from './verify';
-import { EVENTS, PURPOSES } from './wording';
+import { CALLS_FOR, CURRENT, EVENTS, PURPOSES } from './wording';
 
 export type FoundDate = Omit<DateFact, 'id'>;
 
@@ -75,7 +75,15 @@ function settleRoles(placed: Placed[], { cues }: Setting) {
     // A letter repeats a date in its text, often with fewer words around it.
     const known = (['cancelled', 'event', 'deadline', 'expiry'] as const).find((role) => dayHas(role, one));
     if (one.role === 'unknown' && known) one.role = known;
-    if (one.role === 'event' && !one.time && dayHas('cancelled', one)) one.role = 'cancelled';
+    // The same day at a new time is possible only where no other day is given.
+    const hasRival = placed.some(({ role, mention }) => role === 'event' && mention.date !== one.mention.date);
+    if (one.role === 'event' && (!one.time || hasRival) && dayHas('cancelled', one)) one.role = 'cancelled';
+  }
+  // On the way to its appointment, a letter tells of days that fell through.
+  const appointment = cues.needs === 'event' ? placed.findIndex(({ role, time }) => role === 'event' && time) : -1;
+  for (const one of placed.slice(0, Math.max(0, appointment))) {
+    const { isProse, text } = one.mention.passage;
+    if (one.role === 'unknown' && isProse && !CALLS_FOR.test(text) && !CURRENT.test(text)) one.role = 'history';
   }
   // A log of check-ins lists every date that was once the next. The newest counts.
   const logged = placed.filter(

@@ -3,8 +3,10 @@ import { lastCue } from '../../../utils/cue';
 import type { DateRole } from '../../../utils/facts';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
-import { SERVED } from './letter-date';
+import { neighbours } from '../layout/neighbours';
+import { isPrintStamp, SERVED } from './letter-date';
 import type { Mention } from './mentions';
+import { findDates } from './parse-date';
 import * as wording from './wording';
 
 /** `event` becomes a hearing, biometrics or an appointment once all of a letter's events are known. */
@@ -17,12 +19,14 @@ export interface Setting {
   today: Day;
 }
 
+const COLUMN_OF_AGE =
+  /^(?:as )?(?:previous|original|former|old|new|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$/i;
+
 export function roleOf(mention: Mention, previous: Role | undefined, hasTime: boolean, setting: Setting): Role {
   const { date, before, passage } = mention;
   const lead = leadOf(mention);
-  // A browser's print stamp has a time of day too.
   const isExpected = hasTime && (setting.cues.event !== undefined || passage.isProse);
-  if (isFormStamp(mention, setting.letter)) return 'history';
+  if (isFormStamp(mention, setting.letter) || isPrintStamp(mention)) return 'history';
   if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) {
     const isValidity = !passage.isProse || (wording.VALIDITY.test(passage.text) && !isPast(date, setting));
     return isValidity ? 'expiry' : 'history';
@@ -36,7 +40,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   if (wording.NO_DUTY.test(passage.text.slice(0, mention.start))) return 'history';
   if (lead === 'expiry' && (!passage.isProse || !isPast(date, setting))) return 'expiry';
   if ((hasTime || lead === 'event') && isCalledOff(mention, setting.letter)) return 'cancelled';
-  if (lead === 'history' && !hasTime) return 'history';
+  if (lead === 'history' && (!hasTime || (!passage.isProse && (date ?? '') <= setting.today))) return 'history';
   if (
     isPast(
       date,
@@ -55,7 +59,9 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
         : 'deadline';
   if (isExpected || lead === 'event') return 'event';
   if (isCalledOff(mention, setting.letter)) return 'cancelled';
-  if (/^\W*(?:is|as) (?:the|your) (?:last day|deadline|due date)/i.test(mention.after)) return 'deadline';
+  const onward = `${mention.after} ${setting.letter.passages[passage.index + 1]?.text ?? ''}`;
+  if (wording.TRAILS_A_DEADLINE.test(mention.after) || (wording.BY_THEN.test(onward) && !findDates(onward).length))
+    return 'deadline';
   return !setting.cues.event && wording.RECITES.test(passage.text) ? 'history' : 'unknown';
 }
 
@@ -89,7 +95,14 @@ function isFormStamp({ before, passage, labels }: Mention, letter: Letter): bool
 function isCalledOff(mention: Mention, letter: Letter): boolean {
   const { passage, labels, before, after } = mention;
   if (wording.ONCE_SET_FOR.test(before)) return true;
-  const age = labels.map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label)).find(Boolean);
+  const around = (side: 'right' | 'above') =>
+    passage.isProse ? [] : neighbours(letter, passage, side).map(({ text }) => text);
+  if (around('right').some((text) => wording.ROW_CALLED_OFF.test(text) && !/:|\d/.test(text))) return true;
+  // In a table of old and new, the column's heading can be some rows up.
+  const headings = around('above').filter((text) => COLUMN_OF_AGE.test(text));
+  const age = [...labels, ...headings]
+    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
+    .find(Boolean);
   if (age) return age === 'former';
   if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
   const rest = after.split(/\b(?:if|unless)\b/i)[0] ?? '';

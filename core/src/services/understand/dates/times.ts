@@ -92,7 +92,7 @@ function timeInTable({ passage, labels }: Mention, letter: Letter): FoundTime | 
 }
 
 const SIDE_TIME = cue(
-  'arriv(e|al)|doors?|check in|hours|before|after|between|until|by|call|closes?|late|registration|seated|sent|printed',
+  'arriv(e|al)|doors?|check in|hours|before|after|between|until|by|call(ed)?|closes?|late|registration|seated|sent|printed',
 );
 
 /** A time of day that no date claims, and that is not about arriving early: its date was hidden. */

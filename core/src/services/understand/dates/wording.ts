@@ -17,7 +17,10 @@ export const LEADS = {
     'on or before',
     'due',
     'deadlines?',
-    'last (day|date)',
+    '(last|final) (day|date)',
+    '(record|period|window|time) ~ (closes?|ends?|lapses?|runs? (out|through|to))( on)?$',
+    '(held|open|kept|have|has|given|allowed) ~ through$',
+    'postmark(ed)?',
     '(respond|response|reply|pay|payment|filing|call up|appeal|return|submit|submission|cut off) (by|date)',
   ),
   event: cue(
@@ -32,6 +35,20 @@ export const LEADS = {
   ),
 };
 
+/** Words after a date, or in the next sentence, that make it a last day. */
+export const TRAILS_A_DEADLINE = cue(
+  '^(is|as) (the|your) (last day|deadline|due date)',
+  '^(or (earlier|sooner|before)|at the latest)',
+);
+export const BY_THEN = cue('(by|before|no later than) (then|that (day|date))');
+/** A table's verdict on one of its rows. */
+export const ROW_CALLED_OFF = cue('^(cancell?ed|vacated|withdrawn|postponed|descheduled|superseded|void)');
+/** Without any of these, a sentence asks for nothing and sets nothing. */
+export const CALLS_FOR = cue(
+  'must|shall|should|will|please|required?|needs?|due|deadline|(is|are) (re)?(set|scheduled|to|ordered|directed|summoned)',
+  '^(report|appear|come)',
+);
+
 /** A form's edition and its paperwork approval are printed on every copy. */
 export const FORM_STAMP = cue('omb', '(rev|revised|edition|version)( date)?$', 'form (i|n|g|ds|eoir) ?#(a|b|c|d|e)?$');
 
@@ -40,7 +57,7 @@ export const NO_DUTY = cue(
   'if you (do|have) not (receive|received|hear|heard|get)',
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
   '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
-  '(code|link) ~ (expires?|valid|lapses|works)',
+  '(code|link) ~ (expires?|valid|lapses|works?|used)',
   'office ~ (closed|closes|reopens?)',
 );
 
@@ -70,13 +87,14 @@ export const ONCE_SET_FOR = cue(
   '(rescheduled|moved|changed|reset|postponed|cancell?ed) (your|the) ~ (scheduled|set|booked) (for|on)$',
 );
 export const CURRENT = cue(
-  'new|now|instead$|revised|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
+  'new|now|instead$|revised|amended|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
   '^to$',
 );
 export const CALLED_OFF = cue(
-  '(is|was|been|are|being|stands) (hereby |now |therefore )?(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|released|rescinded|off (the )?calendar|(taken|removed) (off|from))',
+  '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
+  'off (the )?(court s )?(calendar|docket)',
   'will not (take place|be held|go forward)',
   '^(cancell?ed|vacated)',
 );

@@ -28,6 +28,11 @@ const kindCuesSchema = z.strictObject({
   titles: phrases.transform((titles) => titles.flatMap(titleOf)),
   /** What the letter states. A conditional or negated sentence does not count. */
   says: phrases.transform((says) => says.map((phrase) => cue(phrase))),
+  /** What a hearing notice calls this kind of hearing. It counts in a heading or table, in capitals, or beside the time. */
+  word: z
+    .string()
+    .transform((word) => cue(word))
+    .optional(),
   /** Words that go with the kind but prove little. */
   hints: phrases.transform((hints) => hints.map((phrase) => cue(phrase))),
   /** What a date with a time of day is on this kind. */

@@ -17,7 +17,7 @@ export interface Title {
 }
 
 const TYPE_LABEL =
-  /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|(?:reason ?for|purpose ?of)(?: ?(?:appointment|visit)|$)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
+  /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|(?:reason ?for|purpose ?of)(?: ?(?:appointment|visit)|$)|(?:outcome|result|disposition)(?= ?:|$)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
 /** "Receipt: IOE0912345678" is a label and its value. */
 const NUMBERED_FIELD = /^\w+ ?: ?[A-Z]{0,3}[\dO -]{8,}$/;
 const LISTS_OTHER_PAPERS = cue(

@@ -65,7 +65,7 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
 
 function ownEvidence(letter: Letter, cues: KindCues, headings: Heading[], { forms }: Clues) {
   const titled = titleStrength(cues.titles, headings);
-  const stated = statementPoints(letter, cues);
+  const stated = Math.max(statementPoints(letter, cues), isCalledBy(letter, cues) ? POINTS.statement : 0);
   const hints = cues.hints.filter((hint) => letter.find(hint).some(({ passage }) => !passage.isSmallPrint));
   const hasForm = cues.forms.some((form) => forms.includes(form));
   const isStated = stated >= POINTS.statement;
@@ -73,6 +73,15 @@ function ownEvidence(letter: Letter, cues: KindCues, headings: Heading[], { form
     titled * POINTS.title + stated + Math.min(MOST_HINTS, hints.length) * POINTS.hint + (hasForm ? POINTS.form : 0);
   return { cues, points, titled, isStated, isNamed: isStated || titled > 0 || hasForm };
 }
+
+const isCalledBy = (letter: Letter, { word }: KindCues) =>
+  word !== undefined &&
+  letter
+    .find(word)
+    .some(
+      ({ passage: { text, isProse, isSmallPrint }, start, end }) =>
+        !isSmallPrint && (!isProse || !/[a-z]/.test(text.slice(start, end)) || /\d:\d\d/.test(text)),
+    );
 
 function senderPoints(cues: KindCues, { sender }: Clues): number {
   if (!cues.senders.length) return 0;

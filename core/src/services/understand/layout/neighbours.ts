@@ -11,7 +11,13 @@ const REACH = 2.2;
 const WINDOW = 30;
 
 /** The nearest passage on one side: where a form puts a label's value, or a value's label. */
-export function neighbour(letter: Letter, passage: Passage, side: Side, from: Box = passage.box): Passage | undefined {
+export function neighbour(
+  letter: Letter,
+  passage: Passage,
+  side: Side,
+  from: Box = passage.box,
+  reach = REACH,
+): Passage | undefined {
   const line = passage.sources.find(Boolean)?.cell.box.height ?? from.height;
   const sharesRow = (box: Box) =>
     inSameRow({ ...from, height: line }, { ...box, height: line }) ||
@@ -21,7 +27,7 @@ export function neighbour(letter: Letter, passage: Passage, side: Side, from: Bo
     if (side === 'right') return sharesRow(box) && box.x > from.x ? box.x - rightOf(from) : Infinity;
     const gap = side === 'above' ? from.y - bottomOf(box) : box.y - bottomOf(from);
     const isAligned = inSameColumn(box, from) || Math.abs(box.x - from.x) < line;
-    return isAligned && gap > -0.6 * line && gap < REACH * line ? gap : Infinity;
+    return isAligned && gap > -0.6 * line && gap < reach * line ? gap : Infinity;
   };
   const candidates = letter.passages
     .slice(Math.max(0, passage.index - WINDOW), passage.index + WINDOW)
@@ -29,6 +35,12 @@ export function neighbour(letter: Letter, passage: Passage, side: Side, from: Bo
     .filter((other) => gapTo(other) > -2 * line && gapTo(other) < Infinity);
   // Sentences of one paragraph share lines: the last is the nearest from below, the first from above.
   return minBy(side === 'above' || side === 'left' ? candidates.reverse() : candidates, gapTo);
+}
+
+/** The cells of a table on one side of the passage, the nearest first. */
+export function neighbours(letter: Letter, passage: Passage, side: Side, most = 4): Passage[] {
+  const next = most > 0 ? neighbour(letter, passage, side) : undefined;
+  return next && !next.isProse ? [next, ...neighbours(letter, next, side, most - 1)] : [];
 }
 
 /** The places where a label's value can stand, the likeliest first. */
