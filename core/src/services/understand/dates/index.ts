@@ -28,13 +28,14 @@ const NO_CUES: KindCues = {
   titles: [],
   says: [],
   hints: [],
+  unless: cue(),
   periods: false,
 };
 
 /** A denial's warning about staying is not an order to leave by a date. */
 const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decision'];
 /** An order made in absence can be enforced at once: a date months away would reassure falsely. */
-const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'court-order-unclear', 'unknown-notice'];
+const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'unknown-notice'];
 
 /** Their reasoning quotes the rules on time limits, so only what is said to the holder or of this decision counts. */
 const REASONED: KindId[] = ['uscis-appeal-decision', 'bia-decision'];

@@ -1,14 +1,13 @@
 import { cue } from '../../../utils/cue';
 import { type DateRole, type Doubt } from '../../../utils/facts';
-import { unique } from '../../../utils/lists';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
+import { conflictsAmong } from './conflicts';
 import { emptyDateSpots, likelyDateSpot, spotAround } from './gaps';
 import { setsADuty } from './periods';
 import type { FoundDate } from './printed';
 import type { Mention } from './mentions';
 import { looseTimes, orphanTime } from './times';
-import { CALLS_FOR, CURRENT } from './wording';
 
 const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
 export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
@@ -37,12 +36,8 @@ const APPEAL_GIVEN_UP = cue(
   '^(respondent |both parties )?waived$',
 );
 const APPEAL_KEPT = cue('reserved|reserves|kept');
-const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
-const STANDS = cue('remains?|stands|unchanged|still|not (changed|affected)');
 /** A log of check-ins gives days, and no times. */
 const CHECK_IN_LOG = cue('^next report(ing)? date$');
-/** How many passages above a date the words that announce it can stand. */
-const HEADING_REACH = 3;
 const OPEN_ENDED = /\bD\/S\b|duration of status/i;
 
 /** What is missing or at odds, once every date has its role. */
@@ -58,33 +53,13 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
   if (emptySpot) return [{ reason: 'date-missing', spot: emptySpot }];
   const orphan = cues.event && events.every(({ time }) => time) && orphanTime(letter, mentions);
   if (orphan && needs) return [{ reason: 'date-missing', spot: spotAround(orphan.strand) }];
-  // Two days for one hearing: one of them was moved, and the letter's words did not say which.
-  if (unique(events.map(({ role }) => role)).length < events.length)
-    return [{ reason: 'date-conflict', spot: events[1]?.spot }];
-  const isNew = ({ date, labels, passage }: Mention) =>
-    events.some((event) => event.date === date) &&
-    [
-      ...labels,
-      ...letter.passages.slice(Math.max(0, passage.index - HEADING_REACH), passage.index).map(({ text }) => text),
-    ].some((text) => CURRENT.test(text));
-  if (cues.callsOff && events.length && !mentions.some(isNew))
-    return [{ reason: 'date-role-unknown', spot: events[0]?.spot }];
-  // The only date stands before the words that promise a new one, so it is the old one.
-  const promise = letter.find(ANNOUNCES_ANOTHER).find(({ passage }) => !passage.isSmallPrint)?.passage;
-  const isAfterPromise = ({ date, passage }: Mention) =>
-    passage.index >= (promise?.index ?? 0) && events.some((event) => event.date === date);
-  if (promise && events.length && !mentions.some(isAfterPromise))
-    return [{ reason: 'date-missing', spot: spotAround(promise) }];
+  const conflicts = conflictsAmong(
+    events,
+    dates.find(({ role }) => role === 'cancelled'),
+    { letter, mentions, cues },
+  );
+  if (conflicts.length) return conflicts;
   const untimed = events.find(({ time }) => !time);
-  // A kind that calls nobody in more likely recalls a hearing than sets one.
-  const isCalledFor = (event: FoundDate) =>
-    event.time &&
-    mentions.some(
-      ({ date, passage }) =>
-        date === event.date && (!passage.isProse || CALLS_FOR.test(passage.text) || STANDS.test(passage.text)),
-    );
-  const recalled = cues.event ? undefined : events.find((event) => !isCalledFor(event));
-  if (recalled) return [{ reason: 'date-role-unknown', spot: recalled.spot }];
   const needsTime = needs === 'event' && !letter.find(CHECK_IN_LOG).length;
   return untimed && (needsTime || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
 }

@@ -45,7 +45,8 @@ const MONTH = `(?<name>${MONTHS.map(namePattern).join('|')})(?![a-z]| i ?l)\\.?`
 const SMALL = `${DIGIT}(?: ?${DIGIT})?`;
 const DAY = `(?<day>${SMALL})(?: ?(?:st|nd|rd|th))?`;
 const YEAR = `(?:2 ?[0Oo]|[1Il] ?9) ?${DIGIT} ?${DIGIT}`;
-const NO_MORE_DIGITS = '(?![0-9]|[/:-][0-9])';
+// Except those of a time of day whose space was lost.
+const NO_MORE_DIGITS = '(?:(?![0-9]|[/:-][0-9])|(?=[01]?[0-9]:[0-5][0-9] ?[ap]\\.?m))';
 // A lost space can glue a date to the word before it ("byJune 1"), but only short words and labels come there.
 const WORD_START = '(?<=^|[^a-z]|(?:^|[^a-z])(?:on|by|of|to|is|for|from|until|before|than|dated?|due|[a-z]+day))';
 

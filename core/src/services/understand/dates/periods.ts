@@ -3,7 +3,7 @@ import type { DateFact } from '../../../utils/facts';
 import type { Letter, Passage } from '../layout/letter';
 import { sliceStrand, type Strand } from '../layout/strand';
 import { findPeriods, type PrintedPeriod } from './parse-period';
-import { isOtherPartys } from './roles';
+import { isOtherPartys } from './parties';
 import { PURPOSES } from './wording';
 
 /** A printed period within which the holder must act. */
@@ -54,7 +54,7 @@ const NO_DEADLINE = cue(
 
 const LOOKS_AHEAD = cue(
   'must|may|shall|should|can|please|will|have|has|need|needs|required|unless|if|to (appeal|respond|answer|avoid|contest)',
-  '(is|are) (hereby |further |therefore )?(due|granted|allowed|given|afforded|ordered|directed)',
+  '(is|are) (hereby |further |therefore )?(due|granted|permitted|allowed|given|afforded|ordered|directed)',
   '(orders|directs|^ordered) (that|the respondent|you)',
   '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)',
 );

@@ -7,22 +7,17 @@ import { spotAround } from './gaps';
 import type { Mention } from './mentions';
 import { findDates } from './parse-date';
 import { findTimes, militaryTimeAt } from './parse-time';
-import { leadOf, type Role, roleOf, type Setting } from './roles';
-import { type FoundTime, timeFor } from './times';
+import { leadOf, roleOf, type Setting } from './roles';
+import { type Placed, settleRoles } from './settle';
+import { timeFor } from './times';
 import type { Verify } from './verify';
-import { CALLS_FOR, CURRENT, EVENTS, PURPOSES } from './wording';
+import { EVENTS, PURPOSES } from './wording';
 
 export type FoundDate = Omit<DateFact, 'id'>;
 
 export interface Findings {
   dates: FoundDate[];
   doubts: Doubt[];
-}
-
-interface Placed {
-  mention: Mention;
-  role: Role;
-  time?: FoundTime;
 }
 
 /** Courts do set hearings years ahead. Past these, a year was probably misread. */
@@ -61,43 +56,6 @@ export async function printedDates(
     placed.map((one) => check(one, finalRole(one, eventDays.length, setting), setting, verify)),
   );
   return { dates: checked.flatMap(({ dates }) => dates), doubts: checked.flatMap(({ doubts }) => doubts) };
-}
-
-/** What only the whole letter can tell about a date. */
-function settleRoles(placed: Placed[], { cues }: Setting) {
-  const dayHas = (role: Role, { mention }: Placed) =>
-    mention.date !== undefined && placed.some((other) => other.role === role && other.mention.date === mention.date);
-  // Beside "Admit until" or "Valid to", a bare "Expiration date" is that of a passport or of the form itself.
-  const isGeneric = ({ mention }: Placed) => /expir/i.test(mention.labels[0] ?? '');
-  const expiries = placed.filter(({ role }) => role === 'expiry');
-  if (!expiries.every(isGeneric)) for (const one of expiries.filter(isGeneric)) one.role = 'history';
-  for (const one of placed) {
-    // A letter repeats a date in its text, often with fewer words around it.
-    const known = (['cancelled', 'event', 'deadline', 'expiry'] as const).find((role) => dayHas(role, one));
-    if (one.role === 'unknown' && known) one.role = known;
-    // The same day at a new time is possible only where no other day is given.
-    const hasRival = placed.some(({ role, mention }) => role === 'event' && mention.date !== one.mention.date);
-    if (one.role === 'event' && (!one.time || hasRival) && dayHas('cancelled', one)) one.role = 'cancelled';
-  }
-  // On the way to its appointment, a letter tells of days that fell through.
-  const appointment = cues.needs === 'event' ? placed.findIndex(({ role, time }) => role === 'event' && time) : -1;
-  for (const one of placed.slice(0, Math.max(0, appointment))) {
-    const { isProse, text } = one.mention.passage;
-    if (one.role === 'unknown' && isProse && !CALLS_FOR.test(text) && !CURRENT.test(text)) one.role = 'history';
-  }
-  // A log of check-ins lists every date that was once the next. The newest counts.
-  const logged = placed.filter(
-    ({ role, mention }) => role === 'event' && /next/i.test(mention.labels.join(' ')) && !mention.passage.isProse,
-  );
-  for (const one of logged)
-    if (logged.some(({ mention }) => (mention.date ?? '') > (one.mention.date ?? '9'))) one.role = 'history';
-  // "Report on or before 4 March" is the appointment of a letter that has no other.
-  if (cues.needs === 'event' && !placed.some(({ role }) => role === 'event')) {
-    const report = placed.find(
-      ({ role, mention }) => role === 'deadline' && EVENTS.appointment.test(mention.labels.join(' ')),
-    );
-    if (report) report.role = 'event';
-  }
 }
 
 function finalRole({ mention, role }: Placed, eventCount: number, { cues, letter }: Setting): DateRole {

@@ -3,10 +3,11 @@ import { lastCue } from '../../../utils/cue';
 import type { DateRole } from '../../../utils/facts';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
-import { neighbours } from '../layout/neighbours';
+import { answerToRequest, isCalledOff, laterCallOff } from './called-off';
 import { isPrintStamp, SERVED } from './letter-date';
 import type { Mention } from './mentions';
 import { findDates } from './parse-date';
+import { isOtherPartys } from './parties';
 import * as wording from './wording';
 
 /** `event` becomes a hearing, biometrics or an appointment once all of a letter's events are known. */
@@ -18,9 +19,6 @@ export interface Setting {
   letterDate?: Day;
   today: Day;
 }
-
-const COLUMN_OF_AGE =
-  /^(?:as )?(?:previous|original|former|old|new|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$/i;
 
 export function roleOf(mention: Mention, previous: Role | undefined, hasTime: boolean, setting: Setting): Role {
   const { date, before, passage } = mention;
@@ -38,9 +36,21 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
     return 'valid-from';
   }
   if (wording.NO_DUTY.test(passage.text.slice(0, mention.start))) return 'history';
+  const answer = answerToRequest(mention, setting.letter);
+  if (answer && answer !== 'granted') return answer === 'refused' ? 'history' : 'unknown';
+  // "A hearing was set for 4 March, with evidence due by 18 February."
+  if (
+    previous === 'cancelled' &&
+    lead === 'deadline' &&
+    /, ?with\b/.test(before) &&
+    !wording.CURRENT.test(before) &&
+    laterCallOff(mention, setting.letter)
+  )
+    return 'cancelled';
   if (lead === 'expiry' && (!passage.isProse || !isPast(date, setting))) return 'expiry';
   if ((hasTime || lead === 'event') && isCalledOff(mention, setting.letter)) return 'cancelled';
-  if (lead === 'history' && (!hasTime || (!passage.isProse && (date ?? '') <= setting.today))) return 'history';
+  if (lead === 'history' && (!hasTime || (!passage.isProse && (!setting.cues.event || (date ?? '') <= setting.today))))
+    return 'history';
   if (
     isPast(
       date,
@@ -69,7 +79,9 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
 export function leadOf({ labels, passage }: Mention) {
   for (const label of labels) {
     // "By 4:00 PM on" leads up to a deadline just as "by" does.
-    const words = label.replace(/\b\d{1,2}(?::\d\d)? ?[ap]\.? ?m\.?(?: \w{2,8}(?: time)?)?(?=,? on\b)/i, '');
+    const words = label
+      .replace(/notice to appear/gi, 'paper')
+      .replace(/\b\d{1,2}(?::\d\d)? ?[ap]\.? ?m\.?(?: \w{2,8}(?: time)?)?(?=,? on\b)/i, '');
     const lead = lastCue(wording.LEADS, passage.isProse ? words.slice(-120) : words);
     if (lead) return lead;
   }
@@ -89,47 +101,4 @@ function isFormStamp({ before, passage, labels }: Mention, letter: Letter): bool
     (/expir|^date/i.test(labels[0] ?? '') &&
       [...lines, passage].some(({ text }) => /\b[O0]MB|MB ?(?:No|Control|#)/i.test(text)))
   );
-}
-
-/** An appointment that the letter names only to move it or call it off. */
-function isCalledOff(mention: Mention, letter: Letter): boolean {
-  const { passage, labels, before, after } = mention;
-  if (wording.ONCE_SET_FOR.test(before)) return true;
-  const around = (side: 'right' | 'above') =>
-    passage.isProse ? [] : neighbours(letter, passage, side).map(({ text }) => text);
-  if (around('right').some((text) => wording.ROW_CALLED_OFF.test(text) && !/:|\d/.test(text))) return true;
-  // In a table of old and new, the column's heading can be some rows up.
-  const headings = around('above').filter((text) => COLUMN_OF_AGE.test(text));
-  const age = [...labels, ...headings]
-    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
-    .find(Boolean);
-  if (age) return age === 'former';
-  if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
-  const rest = after.split(/\b(?:if|unless)\b/i)[0] ?? '';
-  if (wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, ''))) return true;
-  const next = letter.passages[passage.index + 1];
-  const isLastInSentence = mention.end + after.length === passage.text.length;
-  return (
-    isLastInSentence &&
-    next?.paragraph === passage.paragraph &&
-    wording.POINTS_BACK.test(next.text) &&
-    wording.CALLED_OFF.test(next.text) &&
-    !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior)\b/i.test(next.text)
-  );
-}
-
-/** The government's own deadline, as for its brief, is not the holder's. */
-export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'passage'>, letter: Letter): boolean {
-  const subject = passage.isProse ? (labels[0] ?? '') : labels.join(' ');
-  const governmentAppealed = letter.find(wording.GOVERNMENT_APPEALED).length > 0;
-  if (governmentAppealed && wording.OPPOSING_PARTY.test(subject)) return false;
-  if (governmentAppealed && wording.APPEALING_PARTY.test(subject)) return true;
-  // "Pay the Department by" and "serve it on DHS by" name the government as the receiver.
-  const actor = subject.replace(
-    /\b(?:to|with|on|by|pay|at)\s+(?:the\s+)?(?:U\.?S\.?\s+)?(?:DHS|Department|government)[\w ]*/gi,
-    '',
-  );
-  const firstParty = /\b(?:you|your|respondent|applicant|parties|party|DHS|government|department)/i.exec(actor);
-  const opening = actor.slice(0, (firstParty?.index ?? 0) + 32).replace(/\b(?:to|on) (?:the )?respondent.*/i, '');
-  return wording.PARTIES.other.test(opening) && !wording.PARTIES.holder.test(opening) && !/\byou\b/i.test(actor);
 }

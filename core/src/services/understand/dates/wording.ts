@@ -30,6 +30,7 @@ export const LEADS = {
   history: cue(
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
     '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid)( (on|as of))?( or about)?( the)?$',
+    'release date( time)?|(hearing|interview) (was )?(held|conducted)( on)?$',
     'passport ~ expir(es|y|ation)( date)?',
     '(received|complete|completed|pending|accepted) ~ as of$',
   ),
@@ -97,6 +98,41 @@ export const CALLED_OFF = cue(
   'off (the )?(court s )?(calendar|docket)',
   'will not (take place|be held|go forward)',
   '^(cancell?ed|vacated)',
+  '(cancell?ed|vacated) (by|on)',
+);
+export const CALLS_SOMETHING_OFF = cue(
+  '(hearing|interview|appointment|ceremony|date|deadline)s? ~ (is|are|was|were|been) (hereby |now |therefore |accordingly )?(cancell?ed|vacated|postponed|(taken|removed) (off|from))',
+  'to cancel ~ (hearing|interview|appointment|ceremony)',
+);
+export const NAMED_ABOVE = cue(
+  '(hearing|interview|appointment|ceremony|date) (shown |listed |mentioned |noted |named |described |identified )?above',
+  'above (referenced |listed )?(hearing|interview|appointment|ceremony)',
+  '^(that|said) (hearing|interview|appointment|ceremony|date)',
+);
+/** An old date that still holds. */
+export const KEPT_BEFORE = cue(
+  '(appear|attend|report|proceeds?|forward|held|place|due) ~ as (previously|originally)',
+  '(remains?|still|stays) (set|scheduled|due|on)',
+);
+export const KEPT_AFTER = cue(
+  '(remains?|stays) (in (full )?(effect|force|place)|unchanged|the same|as|on|set|scheduled)',
+  '(is|are) (unchanged|still (set|scheduled|on|in effect))',
+  '(is|has) not (been )?(cancell?ed|changed|moved|vacated|affected|extended)',
+  'will (proceed|go forward)',
+  'stands$',
+);
+export const ASKED_FOR = cue(
+  '(moved|moves|asked|asks|request(s|ed)?|motion|sought|seeks) ~ (extend|extension|continue|continuance|reschedule|postpone|move|advance) ~ (to|until)( the)?$',
+  '(you|respondent|counsel) (requested|asked for|proposed)( a| the)?( new)?( date| time| appointment)?( of| on| for)?$',
+  '^(requested|proposed|preferred) (new )?date',
+);
+export const REQUEST_GRANTED = cue(
+  '(motion|request|extension|continuance) ~ (granted|approved)',
+  '(granted|approved|grants) (your|the|that) ~ (motion|request)',
+);
+export const REQUEST_REFUSED = cue(
+  '(motion|request|extension|continuance) ~ (denied|refused|declined|(cannot be|not|not been) (granted|approved))',
+  '(denied|denies|(cannot|unable to) (grant|approve)) (your|the|that) ~ (motion|request)',
 );
 export const POINTS_BACK = cue(
   '^(that|this|the above|the earlier|the original|it)',
@@ -131,6 +167,9 @@ export const PARTIES = {
     'you|your|respondents?|applicants?|petitioner|(both|the|all) parties|each (party|side)|either party|both sides|appealing party|appellant',
   ),
 };
+export const ONLY_A_PARTY = cue(
+  '^(the )?(dhs|government|department( of homeland security)?|respondents?|both parties)$',
+);
 export const OPPOSING_PARTY = cue('opposing party|appellee');
 export const APPEALING_PARTY = cue('appealing party|appellant');
 export const GOVERNMENT_APPEALED = cue(

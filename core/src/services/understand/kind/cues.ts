@@ -33,6 +33,8 @@ const kindCuesSchema = z.strictObject({
     .string()
     .transform((word) => cue(word))
     .optional(),
+  /** A statement that rules the kind out. */
+  unless: phrases.transform((unless) => cue(...unless)),
   /** Words that go with the kind but prove little. */
   hints: phrases.transform((hints) => hints.map((phrase) => cue(phrase))),
   /** What a date with a time of day is on this kind. */

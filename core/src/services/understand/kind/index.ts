@@ -29,6 +29,11 @@ const IMMIGRATION_WORDS = cue(
   'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number',
 );
 
+const NOT_GOVERNMENT = cue(
+  'we are ~ not (a government agency|affiliated with ~ (uscis|government))',
+  'we are not a government agency',
+);
+
 /** What is left of a USCIS notice when the photo cuts off its letterhead. */
 const NOTICE_LABELS = [cue('^receipt number'), cue('^notice date')];
 
@@ -43,7 +48,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
     scamSigns,
   });
   if (scamSigns.length) return unsure('suspected-scam');
-  if (!isAboutImmigration) return unsure('not-a-notice');
+  if (!isAboutImmigration || letter.find(NOT_GOVERNMENT).length) return unsure('not-a-notice');
 
   const scores = scoreKinds(letter, clues);
   const best = winnerOf(scores);

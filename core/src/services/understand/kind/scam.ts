@@ -17,7 +17,7 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
     '(pay|payment) ~ (over the phone|by (tele)?phone)',
   ),
   'asks-password': cue(
-    '(send|reply|provide|give|tell|confirm|verify|share|email|text|write|read|submit|return|supply|forward|call) ~ (passwords?|passcode|login (details|credentials)|(verification|security|one time|two step) code)',
+    '(send|reply|provide|give|tell|confirm|verify|share|(email|text) (us|me|your|the|back)|write|read|submit|return|supply|forward|call) ~ (passwords?|passcode|login (details|credentials)|(verification|security|one time|two step) code)',
     '^(uscis|myuscis|account|online account) (account )?password$',
   ),
   secrecy: cue('(keep|remain) ~ (secret|confidential) ~ (lawyers?|attorneys?|family)', 'tell (no one|nobody)'),

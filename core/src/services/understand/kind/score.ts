@@ -54,7 +54,10 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
       const inherited = total >= OWN_TO_EXTEND ? (broader?.points ?? 0) : 0;
       return {
         id,
-        points: total < 0.5 || isForAnother ? 0 : total + inherited + senderPoints(cues, clues),
+        points:
+          total < 0.5 || isForAnother || statementsOf(letter, cues.unless).length
+            ? 0
+            : total + inherited + senderPoints(cues, clues),
         titled,
         isStated,
         isNamed: isNamed || (isNarrowed && (broader?.isNamed ?? false)),
@@ -80,7 +83,7 @@ const isCalledBy = (letter: Letter, { word }: KindCues) =>
     .find(word)
     .some(
       ({ passage: { text, isProse, isSmallPrint }, start, end }) =>
-        !isSmallPrint && (!isProse || !/[a-z]/.test(text.slice(start, end)) || /\d:\d\d/.test(text)),
+        !isSmallPrint && (!isProse || /^[A-Z]{4}/.test(text.slice(start, end)) || /\d:\d\d/.test(text)),
     );
 
 function senderPoints(cues: KindCues, { sender }: Clues): number {

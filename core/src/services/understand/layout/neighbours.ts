@@ -43,6 +43,14 @@ export function neighbours(letter: Letter, passage: Passage, side: Side, most = 
   return next && !next.isProse ? [next, ...neighbours(letter, next, side, most - 1)] : [];
 }
 
+/** Whatever begins on the passage's first line, to its left. */
+export const rowOf = (letter: Letter, { index, page, box }: Passage) =>
+  letter.passages
+    .slice(Math.max(0, index - WINDOW), index)
+    .filter(
+      (other) => other.page === page && other.box.x < box.x && inSameRow(box, { ...other.box, height: box.height }),
+    );
+
 /** The places where a label's value can stand, the likeliest first. */
 export function valuePlaces(letter: Letter, label: Passage): Passage[] {
   const sides: Side[] = label.text.endsWith(':') ? ['right', 'below'] : ['below', 'right'];

@@ -1,0 +1,24 @@
+import type { Letter } from '../layout/letter';
+import { rowOf } from '../layout/neighbours';
+import type { Mention } from './mentions';
+import * as wording from './wording';
+
+/** The government's own deadline, as for its brief, is not the holder's. */
+export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'passage'>, letter: Letter): boolean {
+  // In a table, the party can stand some cells to the left.
+  const party = passage.isProse
+    ? undefined
+    : rowOf(letter, passage).find(({ text }) => wording.ONLY_A_PARTY.test(text));
+  const subject = party?.text ?? (passage.isProse ? (labels[0] ?? '') : labels.join(' '));
+  const governmentAppealed = letter.find(wording.GOVERNMENT_APPEALED).length > 0;
+  if (governmentAppealed && wording.OPPOSING_PARTY.test(subject)) return false;
+  if (governmentAppealed && wording.APPEALING_PARTY.test(subject)) return true;
+  // "Pay the Department by" and "serve it on DHS by" name the government as the receiver.
+  const actor = subject.replace(
+    /\b(?:to|with|on|by|pay|at)\s+(?:the\s+)?(?:U\.?S\.?\s+)?(?:DHS|Department|government)[\w ]*/gi,
+    '',
+  );
+  const firstParty = /\b(?:you|your|respondent|applicant|parties|party|DHS|government|department)/i.exec(actor);
+  const opening = actor.slice(0, (firstParty?.index ?? 0) + 32).replace(/\b(?:to|on) (?:the )?respondent.*/i, '');
+  return wording.PARTIES.other.test(opening) && !wording.PARTIES.holder.test(opening) && !/\byou\b/i.test(actor);
+}
