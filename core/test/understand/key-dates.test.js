@@ -193,3 +193,10 @@ test('of two dates under misread labels, a period runs from the later', async ()
   );
   expect(await answer(letter)).toEqual(['deadline 2027-02-03 counted']);
 });
+
+test("without the letter's own date, a day that has passed is doubted", async () => {
+  expect(await answer(request('Your answer is due 12/01/2026.', ''))).toEqual([
+    'deadline 2026-12-01',
+    'date-role-unknown',
+  ]);
+});

@@ -20,6 +20,16 @@ export function isCalledOff(mention: Mention, letter: Letter): boolean {
     !wording.STAY_AWAY.test(before)
   )
     return false;
+  const next = letter.passages[passage.index + 1];
+  const isLastInSentence = mention.end + after.length === passage.text.length;
+  const sequel = isLastInSentence && next?.paragraph === passage.paragraph ? next.text : '';
+  if (
+    [rest, sequel].some(
+      (text) => wording.STAY_AWAY_THAT_DAY.test(text) && !isConditional(text) && !findDates(text).length,
+    ) &&
+    !wording.CURRENT.test(before)
+  )
+    return true;
   if (wording.ONCE_SET_FOR.test(before)) return true;
   const around = (side: 'right' | 'above') =>
     passage.isProse ? [] : neighbours(letter, passage, side).map(({ text }) => text);
@@ -29,17 +39,14 @@ export function isCalledOff(mention: Mention, letter: Letter): boolean {
   const age = [...labels, ...headings]
     .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
     .find(Boolean);
-  if (age) return age === 'former';
+  // A refused request leaves the original date standing.
+  if (age) return age === 'former' && !refusesARequest(letter);
   if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
   if (wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, ''))) return true;
-  const next = letter.passages[passage.index + 1];
-  const isLastInSentence = mention.end + after.length === passage.text.length;
   return (
-    isLastInSentence &&
-    next?.paragraph === passage.paragraph &&
-    wording.POINTS_BACK.test(next.text) &&
-    wording.CALLED_OFF.test(next.text) &&
-    !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior)\b/i.test(next.text)
+    wording.POINTS_BACK.test(sequel) &&
+    wording.CALLED_OFF.test(sequel) &&
+    !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior)\b/i.test(sequel)
   );
 }
 
@@ -49,15 +56,18 @@ export const laterCallOff = ({ passage }: Mention, letter: Letter) =>
     .slice(passage.index + 1)
     .find(
       ({ text, isSmallPrint }) =>
-        !isSmallPrint && wording.CALLS_SOMETHING_OFF.test(text) && !isConditional(text) && !findDates(text).length,
+        !isSmallPrint &&
+        wording.CALLS_SOMETHING_OFF.test(text) &&
+        !isConditional(text) &&
+        (wording.NAMED_ABOVE.test(text) || !findDates(text).length),
     );
 
 export const refusesARequest = (letter: Letter) =>
   statementsOf(letter, wording.REQUEST_REFUSED).some(({ passage }) => !passage.isSmallPrint);
 
 /** A date that a party asked for holds only if the request was granted. */
-export function answerToRequest({ before }: Mention, letter: Letter): 'granted' | 'refused' | 'unknown' | undefined {
-  if (!wording.ASKED_FOR.test(before)) return undefined;
+export function answerToRequest({ labels }: Mention, letter: Letter): 'granted' | 'refused' | 'unknown' | undefined {
+  if (!wording.ASKED_FOR.test(labels[0] ?? '')) return undefined;
   const isGranted = statementsOf(letter, wording.REQUEST_GRANTED).length > 0;
   return isGranted === refusesARequest(letter) ? 'unknown' : isGranted ? 'granted' : 'refused';
 }

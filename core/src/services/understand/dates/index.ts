@@ -11,6 +11,7 @@ import { asQuoted, countedDates } from './counted';
 import { letterDateOf } from './letter-date';
 import { mentionsOf } from './mentions';
 import { doubtsAbout, isEvent } from './missing';
+import { oddities } from './oddities';
 import { type ActionPeriod, periodsOf } from './periods';
 import { type FoundDate, printedDates } from './printed';
 
@@ -90,6 +91,7 @@ export async function datesOf(
     letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint);
   const doubts = [...printed.doubts, ...counted.doubts];
   if (!doubts.length) doubts.push(...doubtsAbout(all, letter, mentions, dateToBeSet || hasWon ? NO_CUES : cues));
+  if (!doubts.length) doubts.push(...oddities(all, { letter, mentions, cues, letterDate: letterDate?.date, today }));
   return {
     dates: all.map((date, i) => ({ id: `date-${i + 1}`, ...date })),
     periods: [...counted.periods, ...quoted.map(asQuoted)],

@@ -15,6 +15,8 @@ const ISSUED = cue(
   '^from ~ ~ sent$',
 );
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');
+/** On a tight page, "Date:" is taken for the end of the line above it. */
+const GLUED_LABEL = /^.{35,} Date ?: ?$/;
 const DECIDED = cue(
   '(this|oral) (decision|order) ~ (entered|issued|rendered|dated)( on)?$',
   '(came before the court|so ordered|done and ordered|signed) ~ (on|this)( the)?$',
@@ -50,9 +52,12 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
     if (!passage.isProse && labels.slice(0, 2).some((text) => BIRTH.test(text)) && !PLAIN.test(label)) return Infinity;
     const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
-    if (labels.some((text) => PLAIN.test(text)) && isOwnLabel(labels) && !isTimed(mention)) return isAtHead ? 1 : 3;
+    if ((labels.some((text) => PLAIN.test(text)) || GLUED_LABEL.test(label)) && isOwnLabel(labels) && !isTimed(mention))
+      return isAtHead ? 1 : 3;
     // A dateline stands alone, or before the next field's label.
-    const isBare = !/[a-z]{2}/i.test(before + after.replace(/^\s*[A-Z][\w .#]{0,24}:.*/, ''));
+    const isBare = !/[a-z]{2}/i.test(
+      before + after.replace(/^\W*\d\d?:\d\d ?[AP]M\b/, '').replace(/^\s*[A-Z][\w .#]{0,24}:.*/, ''),
+    );
     if (isAtHead && isBare && !isTimed(mention) && !NAMES_ANOTHER_DATE.test(label)) return DATELINE;
     if (DECIDED.test(before)) return 4;
     return labels.some((text) => SERVED.test(text)) ? 5 : Infinity;

@@ -52,11 +52,17 @@ const NO_DEADLINE = cue(
   '(arrival|arriving|coming|entry|entering) ~ (united states|country)',
 );
 
+const IMPERATIVE = '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)';
 const LOOKS_AHEAD = cue(
   'must|may|shall|should|can|please|will|have|has|need|needs|required|unless|if|to (appeal|respond|answer|avoid|contest)',
   '(is|are) (hereby |further |therefore )?(due|granted|permitted|allowed|given|afforded|ordered|directed)',
   '(orders|directs|^ordered) (that|the respondent|you)',
-  '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)',
+  IMPERATIVE,
+);
+
+const BINDS = cue(
+  'you|your|respondents?|applicants?|petitioner|party|parties|must|shall|should|please|due|deadline|appeals?|motions?|response',
+  IMPERATIVE,
 );
 
 /** A decision also recites time limits that have run, in its history and its citations. */
@@ -74,6 +80,8 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       // "30 days (33 days if mailed) from the date of this letter" names its start once, after both.
       const last = printed.slice(i).findLast((other) => other.start - period.end < 60) ?? period;
       const anchor = anchorOf(RUNS_FROM.test(after) || RUNS_BACK.test(after) ? after : passage.text.slice(last.end));
+      // "Assets that can be sold within one year" has no start, and nobody who must act.
+      if (!RUNS_FROM.test(after) && anchor === 'service' && passage.isProse && !BINDS.test(passage.text)) return [];
       // A period that runs from this very letter is a time limit, whatever its verb.
       const purpose = purposeOf(before, after) ?? (anchor === 'letter' ? 'respond' : undefined);
       if (!purpose) return [];

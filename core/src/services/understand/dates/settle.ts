@@ -27,10 +27,14 @@ export function settleRoles(placed: Placed[], { cues, letter }: Setting) {
     if (one.role === 'event' && (!one.time || hasRival) && dayHas('cancelled', one)) one.role = 'cancelled';
   }
   // "The hearing shown above is vacated", where the letter has shown only one.
-  const events = placed.filter(({ role }) => role === 'event' || role === 'cancelled');
+  const events = placed.filter(({ role, time }) => role === 'event' || (role === 'cancelled' && time));
   const [only] = events;
   if (only && events.length === 1 && NAMED_ABOVE.test(laterCallOff(only.mention, letter)?.text ?? ''))
     only.role = 'cancelled';
+  // A deadline in a table must not borrow the time of the hearing above it.
+  const placeOf = ({ time }: Placed) => time?.strand.sources[0];
+  for (const one of placed)
+    if (one.role === 'deadline' && events.some((event) => placeOf(event) === placeOf(one))) one.time = undefined;
   // On the way to its appointment, a letter tells of days that fell through.
   const appointment = cues.needs === 'event' ? placed.findIndex(({ role, time }) => role === 'event' && time) : -1;
   for (const one of placed.slice(0, Math.max(0, appointment))) {

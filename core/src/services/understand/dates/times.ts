@@ -99,7 +99,13 @@ const SIDE_TIME = cue(
 export function orphanTime(letter: Letter, mentions: Mention[]): FoundTime | undefined {
   const claimed = mentions.map((mention) => timeFor(mention, letter)?.time);
   return letter.passages
-    .filter((passage) => !passage.isSmallPrint && hasNoDate(passage) && !SIDE_TIME.test(passage.text))
+    .filter(
+      (passage) =>
+        !passage.isSmallPrint &&
+        hasNoDate(passage) &&
+        !SIDE_TIME.test(passage.text) &&
+        findTimes(passage.text).length === 1,
+    )
     .map((passage) => firstTime(passage, false))
     .find((found) => found?.time !== undefined && !claimed.includes(found.time));
 }

@@ -14,6 +14,7 @@ export const LEADS = {
   deadline: cue(
     '(by|before|until)( the)?( close of business| end of (the )?(business )?day)?( on)?( the)?( this date| the following date| date)?$',
     '(no|not) later than',
+    '(by|before) the date (stamped|shown|written|entered|given|printed|below)',
     'on or before',
     'due',
     'deadlines?',
@@ -30,7 +31,9 @@ export const LEADS = {
   history: cue(
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
     '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid)( (on|as of))?( or about)?( the)?$',
-    'release date( time)?|(hearing|interview) (was )?(held|conducted)( on)?$',
+    '(hearing|interview) (was )?(held|conducted)( on)?$',
+    'time of (arrival|entry|service|issuance)',
+    '^(received|filed) ~ (court|eoir|uscis|board|clerk|mailroom)',
     'passport ~ expir(es|y|ation)( date)?',
     '(received|complete|completed|pending|accepted) ~ as of$',
   ),
@@ -39,6 +42,7 @@ export const LEADS = {
 /** Words after a date, or in the next sentence, that make it a last day. */
 export const TRAILS_A_DEADLINE = cue(
   '^(is|as) (the|your) (last day|deadline|due date)',
+  '^(will not be|is not|cannot be) (considered|accepted|reviewed)',
   '^(or (earlier|sooner|before)|at the latest)',
 );
 export const BY_THEN = cue('(by|before|no later than) (then|that (day|date))');
@@ -56,9 +60,11 @@ export const FORM_STAMP = cue('omb', '(rev|revised|edition|version)( date)?$', '
 /** A date to watch the mail by, or from which a rule or right begins: nothing is lost on that day. */
 export const NO_DUTY = cue(
   'if you (do|have) not (receive|received|hear|heard|get)',
+  'if ~ ((heard?|received?) (nothing|no)|(has|does) not (arrived?|come))',
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
   '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
   '(code|link) ~ (expires?|valid|lapses|works?|used)',
+  'release date',
   'office ~ (closed|closes|reopens?)',
 );
 
@@ -74,8 +80,12 @@ export const RECITES = cue(
 );
 
 export const FORMER = cue(
-  'previous(ly)?|original(ly)?|earlier|formerly|former|prior (date|hearing|appointment|interview)|old',
+  'previously|originally|formerly|^(as )?(previous|original|earlier|former|prior|old)|earlier (set|scheduled)',
+  '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
+  '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
+  'had been (ordered|directed|instructed|notified)',
+  '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
   '(told|asked) you to',
   'to (reschedule|move|postpone|continue|change|advance) (your|the) ~ (of|on|(set|scheduled) for)$',
@@ -124,7 +134,8 @@ export const KEPT_AFTER = cue(
 export const ASKED_FOR = cue(
   '(moved|moves|asked|asks|request(s|ed)?|motion|sought|seeks) ~ (extend|extension|continue|continuance|reschedule|postpone|move|advance) ~ (to|until)( the)?$',
   '(you|respondent|counsel) (requested|asked for|proposed)( a| the)?( new)?( date| time| appointment)?( of| on| for)?$',
-  '^(requested|proposed|preferred) (new )?date',
+  '^(requested|proposed|preferred) ~ date',
+  'date (requested|proposed)$',
 );
 export const REQUEST_GRANTED = cue(
   '(motion|request|extension|continuance) ~ (granted|approved)',
@@ -138,7 +149,9 @@ export const POINTS_BACK = cue(
   '^(that|this|the above|the earlier|the original|it)',
   '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
 );
-export const STAY_AWAY = cue('(do|should|need) not (appear|come|go|report|attend)', 'excused from');
+const NOT_TO_COME = '(do|does|should|need) not (need to |have to )?(appear|come|go|report|attend|return)';
+export const STAY_AWAY = cue(NOT_TO_COME, 'excused from');
+export const STAY_AWAY_THAT_DAY = cue(`${NOT_TO_COME} ~ that (day|date)`);
 export const TO_BE_SET = cue('to be (set|determined|scheduled|announced|calendared|assigned)', 'tbd|tba');
 
 export const EVENTS = {

@@ -34,6 +34,10 @@ const NOT_GOVERNMENT = cue(
   'we are not a government agency',
 );
 
+const OTHER_SENDER = cue(
+  'county|state of|city of|bank|credit union|school|university|college|hospital|clinic|insurance|law (offices?|firm|group)|social security|motor vehicles|human (services|resources)',
+);
+
 /** What is left of a USCIS notice when the photo cuts off its letterhead. */
 const NOTICE_LABELS = [cue('^receipt number'), cue('^notice date')];
 
@@ -49,6 +53,9 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   });
   if (scamSigns.length) return unsure('suspected-scam');
   if (!isAboutImmigration || letter.find(NOT_GOVERNMENT).length) return unsure('not-a-notice');
+
+  if (!isFromAgency && letter.find(OTHER_SENDER).some(({ passage }) => passage.index < 3))
+    return unsure('not-a-notice');
 
   const scores = scoreKinds(letter, clues);
   const best = winnerOf(scores);
@@ -72,7 +79,10 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }
 
-const givesWay = (score: Score, best: Score) => KIND_CUES[best.id]?.extends === score.id || beats(best, score);
+const givesWay = (score: Score, best: Score) =>
+  KIND_CUES[best.id]?.extends === score.id ||
+  beats(best, score) ||
+  (isOutcome(best) && isOutcome(score) && !score.titled);
 
 function winnerOf(scores: Score[]): Score | undefined {
   let best = scores[0];

@@ -8,6 +8,7 @@ import { beats, type Score } from './score';
 
 export const ORDER = 'court-order-unclear';
 const OUTCOME = cue('removed|granted|denied|terminated|dismissed|depart|voluntarily|absentia');
+const IT_IS_ORDERED = cue('^it is (hereby |therefore )?ordered');
 const APPEAL = cue('appeals?');
 /** What the choices look like when their boxes were not seen at all. */
 const BARE_CHOICES = cue('granted (# |x |y )?denied');
@@ -22,8 +23,14 @@ export const isCheckBoxOrder = (letter: Letter) => offersOutcome(letter.rejected
 /** An outcome counts only if no other is stated or may be ticked, and on a form only if its own box is ticked. */
 export function isOnlyOutcome(best: Score, scores: Score[], letter: Letter): boolean {
   if (!best.isNamed || hasUnreadChoices(letter)) return false;
-  if (scores.some((score) => score !== best && isOutcome(score) && score.isStated && !beats(best, score))) return false;
-  const statements = (KIND_CUES[best.id]?.says ?? []).flatMap((statement) => statementsOf(letter, statement));
+  const statementsFor = ({ id }: Score) =>
+    (KIND_CUES[id]?.says ?? []).flatMap((statement) => statementsOf(letter, statement));
+  // A written decision tells of other outcomes on the way to its own, which it then orders.
+  const orders = letter.find(IT_IS_ORDERED)[0]?.passage.index ?? 0;
+  const isOrdered = (score: Score) => statementsFor(score).some(({ passage }) => passage.index >= orders);
+  const rivals = scores.filter((score) => score !== best && isOutcome(score) && score.isStated && !beats(best, score));
+  if (rivals.some((rival) => isOrdered(rival) || !isOrdered(best) || beats(rival, best))) return false;
+  const statements = statementsFor(best);
   return !isCheckBoxOrder(letter) || best.titled > 0 || statements.some(({ passage }) => passage.isTicked);
 }
 

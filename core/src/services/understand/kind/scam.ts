@@ -38,6 +38,7 @@ const WARNS_OF_SCAMS = cue(
 );
 const DISOWNS = cue(
   'n?ever|not|nobody|no one|cannot|nor|no (officer|employee|official)',
+  '(create|choose|set|reset) (a|your) (new )?password$',
   '(will|would) ~ ask (you )?(for|to)',
 );
 const PAYS = cue('pay|payment|fee|charge');

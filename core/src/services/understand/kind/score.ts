@@ -38,6 +38,7 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
   const likest = Math.max(PLAIN_LIKENESS, ...[...likeness].map(([id, value]) => (fits(id) ? value : 0)));
 
   return [...own]
+    .filter(([, { cues }]) => !statementsOf(letter, cues.unless).length)
     .map(([id, { cues, points, titled, isStated, isNamed }]) => {
       const broader = own.get(cues.extends ?? '');
       // The outcomes of one form share nearly all their words, so likeness only backs one that the letter names.
@@ -54,10 +55,7 @@ export function scoreKinds(letter: Letter, clues: Clues): Score[] {
       const inherited = total >= OWN_TO_EXTEND ? (broader?.points ?? 0) : 0;
       return {
         id,
-        points:
-          total < 0.5 || isForAnother || statementsOf(letter, cues.unless).length
-            ? 0
-            : total + inherited + senderPoints(cues, clues),
+        points: total < 0.5 || isForAnother ? 0 : total + inherited + senderPoints(cues, clues),
         titled,
         isStated,
         isNamed: isNamed || (isNarrowed && (broader?.isNamed ?? false)),

@@ -1,6 +1,6 @@
 import { type Cue, type CueMatch, fold } from '../../../utils/cue';
 import { quantile } from '../../../utils/lists';
-import type { Box, PageReading } from '../../../utils/reading';
+import { type Box, MARK, type PageReading } from '../../../utils/reading';
 import { unionOf } from './boxes';
 import { chosenText, withTypedMarks } from './marks';
 import { paragraphsOf, startsItem } from './paragraphs';
@@ -87,7 +87,7 @@ export function layOut(pages: Page[]): Letter {
           depth: (box.y - area.y) / pageHeight,
           size,
           isProse,
-          isSmallPrint: isProse && size < SMALL_PRINT,
+          isSmallPrint: isProse && size < SMALL_PRINT && !whole.text.startsWith(MARK.ticked),
           isItem: i === 0 && startsItem(whole.text),
           isTicked: chosen.ticked,
         });

@@ -101,7 +101,10 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
 function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>) {
   const piece = pieces.at(-1);
   const gap = piece ? (box.left - piece.right) / piece.height : Infinity;
-  const continues = piece && Math.abs(piece.middle - box.middle) < 0.4 * piece.height && gap > -1.5 && gap < 0.9;
+  // A typewriter font's space is as wide as its letters, which can be wider than some fonts say that they are tall.
+  const widestGap =
+    piece?.glyphs.at(-1)?.text === ' ' ? Math.max(0.9, (1.1 * (box.right - box.left)) / piece.height) : 0.9;
+  const continues = piece && Math.abs(piece.middle - box.middle) < 0.4 * piece.height && gap > -1.5 && gap < widestGap;
   const glyph = { text, confidence: 1, x: (box.left + box.right) / 2 };
   if (/\s/.test(text)) {
     if (continues) piece.glyphs.push({ ...glyph, text: ' ' });

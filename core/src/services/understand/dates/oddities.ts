@@ -1,0 +1,40 @@
+import { cue } from '../../../utils/cue';
+import type { Doubt } from '../../../utils/facts';
+import { isConditional } from '../statements';
+import type { Mention } from './mentions';
+import { isEvent } from './missing';
+import type { FoundDate } from './printed';
+import type { Setting } from './roles';
+import { TO_BE_SET } from './wording';
+
+// Cues can be misled by wording that they do not know. These checks ask whether the answer as a whole is a usual one.
+
+const DEMANDS = cue('must|shall|due|deadline|required|need to|no later than|on or before|please');
+
+export function oddities(
+  dates: FoundDate[],
+  { letter, mentions, cues, letterDate, today }: Setting & { mentions: Mention[] },
+): Doubt[] {
+  const deadlines = dates.filter(({ role }) => role === 'deadline');
+  const wordsOf = ({ date }: FoundDate) =>
+    mentions.filter((mention) => mention.date === date).map(({ labels, after }) => `${labels.join(' ')} ${after}`);
+  const odd = [
+    // Without the letter's own date, a day that has passed may be only part of its story.
+    ...(letterDate ? [] : [...dates.filter(isEvent), ...deadlines].filter(({ date }) => date < today)),
+    // The letter says that its date is still to be set.
+    ...(letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint)
+      ? dates.filter(isEvent).filter(({ date }) => date <= today)
+      : []),
+    // A receipt or an approval seldom sets a deadline, and says so plainly when it does.
+    ...(cues.periods || cues.needs
+      ? []
+      : deadlines.filter((date) => !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)))),
+    // A printed day was set aside as old, and only a sum took its place.
+    ...(cues.needs === 'deadline' && deadlines.every(({ sum }) => sum)
+      ? dates.filter(
+          (date) => date.role === 'cancelled' && !date.time && wordsOf(date).some((words) => DEMANDS.test(words)),
+        )
+      : []),
+  ];
+  return odd.slice(0, 1).map(({ spot }) => ({ reason: 'date-role-unknown', spot }));
+}
