@@ -51,3 +51,8 @@ export function isStated({ passage, start, end, between }: Hit): boolean {
 export const statementsOf = (letter: Letter, statement: Cue) => letter.find(statement).filter(isStated);
 
 export const isConditional = (text: string) => CONDITION.test(text);
+
+/** "A motion was granted on 2 February" is the history of a case, not what the judge now rules. */
+export const isEarlierRuling = ({ passage: { text }, start, end }: Hit) =>
+  /\b(?:was|were) (?:granted|terminated|dismissed|administratively closed)$/i.test(text.slice(start, end)) &&
+  /^ (?:on|in) (?:[A-Z][a-z]+\.? )?\d/.test(text.slice(end));

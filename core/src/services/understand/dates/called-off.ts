@@ -1,18 +1,20 @@
 import { lastCue } from '../../../utils/cue';
 import type { Letter } from '../layout/letter';
-import { neighbours } from '../layout/neighbours';
+import { neighbours, rowOf } from '../layout/neighbours';
 import { isConditional, statementsOf } from '../statements';
 import type { Mention } from './mentions';
 import { findDates } from './parse-date';
 import * as wording from './wording';
 
 const COLUMN_OF_AGE =
-  /^(?:as )?(?:previous|original|former|old|new|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$/i;
+  /^(?:as )?(?:previous|original|former|old|new|now|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$/i;
 
 /** An appointment that the letter names only to move it or call it off. */
 export function isCalledOff(mention: Mention, letter: Letter): boolean {
   const { passage, labels, before, after } = mention;
-  const rest = after.split(/\b(?:if|unless)\b/i)[0] ?? '';
+  // "The hearing of 4 March, which was set on 2 January, is vacated": the verb comes after the next date.
+  const onward = /, ?which\b[^,]*$/.test(after) ? passage.text.slice(mention.end) : after;
+  const rest = onward.split(/\b(?:if|unless)\b/i)[0] ?? '';
   if (
     passage.isProse &&
     (wording.KEPT_BEFORE.test(before) || wording.KEPT_AFTER.test(rest)) &&
@@ -34,8 +36,11 @@ export function isCalledOff(mention: Mention, letter: Letter): boolean {
   const around = (side: 'right' | 'above') =>
     passage.isProse ? [] : neighbours(letter, passage, side).map(({ text }) => text);
   if (around('right').some((text) => wording.ROW_CALLED_OFF.test(text) && !/:|\d/.test(text))) return true;
-  // In a table of old and new, the column's heading can be some rows up.
-  const headings = around('above').filter((text) => COLUMN_OF_AGE.test(text));
+  // In a table of old and new, the heading of the row or column can be some cells away.
+  const headings = [
+    ...around('above'),
+    ...(passage.isProse ? [] : rowOf(letter, passage).map(({ text }) => text)),
+  ].filter((text) => COLUMN_OF_AGE.test(text));
   const age = [...labels, ...headings]
     .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
     .find(Boolean);

@@ -3,11 +3,12 @@ import type { Doubt } from '../../../utils/facts';
 import { unique } from '../../../utils/lists';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
+import { isConditional } from '../statements';
 import { laterCallOff, refusesARequest } from './called-off';
 import { spotAround } from './gaps';
 import type { Mention } from './mentions';
 import type { FoundDate } from './printed';
-import { CALLS_FOR, CURRENT, EVENTS } from './wording';
+import { CALLS_FOR, CALLS_SOMETHING_OFF, CURRENT, EVENTS } from './wording';
 
 const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
 const STANDS = cue('remains?|stands|unchanged|still|not (changed|affected)');
@@ -29,10 +30,13 @@ export function conflictsAmong(
       ...labels,
       ...letter.passages.slice(Math.max(0, passage.index - HEADING_REACH), passage.index).map(({ text }) => text),
     ].some((text) => CURRENT.test(text));
+  const isBesideCallOff = ({ date, passage }: Mention) =>
+    date === events[0]?.date && CALLS_SOMETHING_OFF.test(passage.text) && !isConditional(passage.text);
   // A refused request changes nothing, so the date that seems called off may be the one that holds.
   if (cancelled && events.length && refusesARequest(letter)) return [{ reason: 'date-conflict', spot: cancelled.spot }];
   const mayBeCalledOff =
     cues.callsOff ||
+    mentions.some(isBesideCallOff) ||
     (cues.needs !== 'event' &&
       mentions.some((mention) => mention.date === events[0]?.date && laterCallOff(mention, letter)));
   if (mayBeCalledOff && events.length && !cancelled && !mentions.some(isNew))

@@ -24,7 +24,7 @@ const DECIDED = cue(
 );
 export const SERVED = cue(
   '(date of|date) (service|served|mailing)$',
-  '(served|sent a copy|mailed a copy|handed) ~ (on|date)( the)?$',
+  '(served|sent a copy|mailed a copy|handed|given by hand) ~ (on|date)( the)?$',
   '^served( on)?$',
 );
 

@@ -32,9 +32,17 @@ export function mentionsOf(letter: Letter): Mention[] {
       const before = passage.text.slice(dates[i - 1]?.end ?? 0, start);
       const after = passage.text.slice(end, dates[i + 1]?.start);
       const standsAlone = i === 0 && !passage.isProse && before.split(' ').length <= 3;
-      const labels = [before, ...(standsAlone ? labelsAround(letter, passage, strand) : [])].filter((text) =>
-        /[a-z]/i.test(text),
-      );
+      // A date in a cell of its own keeps its heading when the cell to its left seems to run on into it.
+      const isCell = !passage.isProse && strand.sources[0]?.index === 0;
+      const heading = isCell && neighbour(letter, passage, 'above', spotOf(strand).box)?.text;
+      const labels = [
+        before,
+        ...(standsAlone
+          ? labelsAround(letter, passage, strand)
+          : heading && /^\w+ date$/i.test(heading)
+            ? [heading]
+            : []),
+      ].filter((text) => /[a-z]/i.test(text));
       return { passage, strand, start, end, date, weekday, before, after, labels };
     });
   });
@@ -65,5 +73,9 @@ function headerAbove(letter: Letter, passage: Passage): Passage | undefined {
     if (!above || findDates(above.text)[0]?.start !== 0) break;
     top = above;
   }
+  // A heading that ends in "by" reads on into the first date of its column.
+  const heading = neighbour(letter, top, 'above', top.box, TALLEST_ROW);
+  const words = heading?.text.slice(0, findDates(heading.text)[0]?.start ?? 0);
+  if (heading && !heading.isProse && words?.endsWith(' by ')) return { ...heading, text: words };
   return neighbour(letter, top, 'above');
 }

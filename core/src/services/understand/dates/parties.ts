@@ -8,7 +8,7 @@ export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'pas
   // In a table, the party can stand some cells to the left.
   const party = passage.isProse
     ? undefined
-    : rowOf(letter, passage).find(({ text }) => wording.ONLY_A_PARTY.test(text));
+    : rowOf(letter, passage).findLast(({ text }) => wording.ONLY_A_PARTY.test(text));
   const subject = party?.text ?? (passage.isProse ? (labels[0] ?? '') : labels.join(' '));
   const governmentAppealed = letter.find(wording.GOVERNMENT_APPEALED).length > 0;
   if (governmentAppealed && wording.OPPOSING_PARTY.test(subject)) return false;

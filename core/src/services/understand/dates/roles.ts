@@ -35,7 +35,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   ) {
     return 'valid-from';
   }
-  if (wording.NO_DUTY.test(passage.text.slice(0, mention.start) || (mention.labels[0] ?? ''))) return 'history';
+  if (wording.NO_DUTY.test(passage.text.slice(0, mention.start) || mention.labels.join(' '))) return 'history';
   const answer = answerToRequest(mention, setting.letter);
   if (answer && answer !== 'granted') return answer === 'refused' ? 'history' : 'unknown';
   // "A hearing was set for 4 March, with evidence due by 18 February."

@@ -1,8 +1,9 @@
+import { lastCue } from '../../../utils/cue';
 import { laterCallOff } from './called-off';
 import type { Mention } from './mentions';
 import type { Role, Setting } from './roles';
 import type { FoundTime } from './times';
-import { CALLS_FOR, CURRENT, EVENTS, NAMED_ABOVE } from './wording';
+import { CALLS_FOR, CURRENT, EVENTS, KEPT_AFTER, KEPT_BEFORE, NAMED_ABOVE, REPLACES } from './wording';
 
 export interface Placed {
   mention: Mention;
@@ -31,10 +32,33 @@ export function settleRoles(placed: Placed[], { cues, letter }: Setting) {
   const [only] = events;
   if (only && events.length === 1 && NAMED_ABOVE.test(laterCallOff(only.mention, letter)?.text ?? ''))
     only.role = 'cancelled';
-  // A deadline in a table must not borrow the time of the hearing above it.
+  // One printed time belongs to one day. Where two appointments claim it, neither gets it.
   const placeOf = ({ time }: Placed) => time?.strand.sources[0];
-  for (const one of placed)
-    if (one.role === 'deadline' && events.some((event) => placeOf(event) === placeOf(one))) one.time = undefined;
+  const borrowers = placed.filter((one) =>
+    events.some(
+      (event) => event.role === 'event' && event.mention.date !== one.mention.date && placeOf(event) === placeOf(one),
+    ),
+  );
+  for (const one of borrowers) one.time = undefined;
+  // An appointment that is only told of, ahead of one that is called new, is the old one.
+  const namedIn = ({ mention }: Placed) => lastCue(EVENTS, mention.labels.join(' ')) ?? cues.event;
+  const fresh = events.findLast(
+    ({ role, mention }) => role === 'event' && mention.labels.some((label) => REPLACES.test(label)),
+  );
+  for (const one of fresh ? events.slice(0, events.indexOf(fresh)) : []) {
+    const { isProse, text } = one.mention.passage;
+    if (
+      fresh &&
+      one.role === 'event' &&
+      isProse &&
+      namedIn(one) === namedIn(fresh) &&
+      !CALLS_FOR.test(text) &&
+      !KEPT_AFTER.test(text) &&
+      !KEPT_BEFORE.test(text) &&
+      one.mention.date !== fresh.mention.date
+    )
+      one.role = 'cancelled';
+  }
   // On the way to its appointment, a letter tells of days that fell through.
   const appointment = cues.needs === 'event' ? placed.findIndex(({ role, time }) => role === 'event' && time) : -1;
   for (const one of placed.slice(0, Math.max(0, appointment))) {

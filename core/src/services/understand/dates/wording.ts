@@ -47,7 +47,7 @@ export const TRAILS_A_DEADLINE = cue(
 );
 export const BY_THEN = cue('(by|before|no later than) (then|that (day|date))');
 /** A table's verdict on one of its rows. */
-export const ROW_CALLED_OFF = cue('^(cancell?ed|vacated|withdrawn|postponed|descheduled|superseded|void)');
+export const ROW_CALLED_OFF = cue('^(cancell?ed|vacated|withdrawn|postponed|descheduled|superseded|void|moved)');
 /** Without any of these, a sentence asks for nothing and sets nothing. */
 export const CALLS_FOR = cue(
   'must|shall|should|will|please|required?|needs?|due|deadline|(is|are) (re)?(set|scheduled|to|ordered|directed|summoned)',
@@ -63,7 +63,7 @@ export const NO_DUTY = cue(
   'if ~ ((heard?|received?) (nothing|no)|(has|does) not (arrived?|come))',
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
   '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
-  '(code|link) ~ (expires?|valid|lapses|works?|used)',
+  '(code|link) ~ (expires?|valid|lapses|works?|working|used)',
   'release date',
   'office ~ (closed|closes|reopens?)',
 );
@@ -84,6 +84,7 @@ export const FORMER = cue(
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
   '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
+  'had planned|(release|excuse) you from',
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
@@ -98,9 +99,10 @@ export const ONCE_SET_FOR = cue(
   '(rescheduled|moved|changed|reset|postponed|cancell?ed) (your|the) ~ (scheduled|set|booked) (for|on)$',
 );
 export const CURRENT = cue(
-  'new|now|instead$|revised|amended|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
+  'new|now|instead( on)?$|revised|amended|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
   '^to$',
 );
+export const REPLACES = cue('new|now|instead( on)?$');
 export const CALLED_OFF = cue(
   '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',

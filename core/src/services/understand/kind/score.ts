@@ -1,5 +1,5 @@
-import type { Letter } from '../layout/letter';
-import { statementsOf } from '../statements';
+import type { Hit, Letter } from '../layout/letter';
+import { isEarlierRuling, statementsOf } from '../statements';
 import type { Clues } from './clues';
 import { KIND_CUES, type KindCues } from './cues';
 import { type Heading, headingsOf, titleStrength } from './headings';
@@ -90,12 +90,15 @@ function senderPoints(cues: KindCues, { sender }: Clues): number {
   return SENDER_POINTS[fit] + (fit === 'same' && hasFewKinds(cues) ? 1 : 0);
 }
 
-function statementPoints(letter: Letter, { says }: KindCues): number {
+function statementPoints(letter: Letter, { says, extends: family }: KindCues): number {
+  const isOwn = (hit: Hit) => family !== 'court-order-unclear' || !isEarlierRuling(hit);
   const shares = says
     .map((statement) =>
       Math.max(
         0,
-        ...statementsOf(letter, statement).map(({ passage }) => (passage.isSmallPrint ? SMALL_PRINT_SHARE : 1)),
+        ...statementsOf(letter, statement)
+          .filter(isOwn)
+          .map(({ passage }) => (passage.isSmallPrint ? SMALL_PRINT_SHARE : 1)),
       ),
     )
     .sort((a, b) => b - a)

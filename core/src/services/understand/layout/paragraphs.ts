@@ -11,7 +11,7 @@ interface Run extends Strand {
 const ENDS_OPEN =
   /(?:^|[\s,])(?:on|at|by|before|until|of|to|than|for|from|the|a|an|and|or|is|was|in|your|through)[\s_]*$/;
 const LABEL_ENDS_OPEN = / (?:OF|AND|FOR|TO|THE|OR)$/;
-const ENDS_INSIDE_DATE = /(?:day,|\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d\d?,?)?|\d:\d\d)$/;
+const ENDS_INSIDE_DATE = /(?:day,|\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d\d?,?)?)$/;
 const STARTS_LOWER_CASE = /^[\s_]*[a-z]{2,}(?![\w.]*[@/.]\w)/;
 const STARTS_ITEM =
   /^(?:[•·▪●○◦*–—-]\s?|[☒☐⍰]|\(?\d{1,2}[.)]\s(?!(?:calendar |business |working )?(?:day|week|month|year)s?\b)|\(?[a-z]\)\s)/;
@@ -89,7 +89,8 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   if (gap > 1.1 || startsItem(below.text)) return false;
   if (ENDS_OPEN.test(above.text) || STARTS_LOWER_CASE.test(below.text)) return true;
   if (LABEL_ENDS_OPEN.test(above.text) && gap < 0.6 && !/\d/.test(below.text)) return true;
-  if (ENDS_INSIDE_DATE.test(above.text) && /^(?:\d|[AP]\.?M\b|[A-Z][a-z]+\.? \d)/.test(below.text)) return true;
+  if (ENDS_INSIDE_DATE.test(above.text) && /^(?:\d|[A-Z][a-z]+\.? \d)/.test(below.text)) return true;
+  if (/\d:\d\d$/.test(above.text) && /^[AP]\.?M\b/.test(below.text)) return true;
   if (above.text.length < FULL_LINE || above.text.endsWith(':') || gap > 0.8) return false;
   if (
     (/^\d/.test(above.text) && /^\d/.test(below.text)) ||
