@@ -70,3 +70,8 @@ test('a warning about gift cards stays a warning when its "never" is misread', a
   const body = 'You must respond by 02/03/2027. USCIS will ever ask for payment by gift card.';
   expect((await read(`${LETTERHEADS.uscis}\nREQUEST FOR EVIDENCE\n\n${body}`)).kind).toBe('uscis-rfe');
 });
+
+test("an employer's letter is no notice, though it names USCIS further down", async () => {
+  const letter = `Acme Home Care\nHuman Resources\n\nFINGERPRINT APPOINTMENT NOTICE${'\n'.repeat(20)}USCIS Form I-9`;
+  expect((await read(letter)).kind).toBe('not-a-notice');
+});

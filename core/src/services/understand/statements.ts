@@ -10,6 +10,7 @@ const CONDITION = cue(
   'should (you|the|we|a)',
   '(failure|failing) to',
   'otherwise',
+  '(argue(s|d)|contends|urges|move(s|d)|asked) that|(department|dhs|government|respondent) (asks|requests|requested) that the',
   '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
   '(when|once|as soon as) (it|one|they)',
   '^(after|before) (you|your)',

@@ -7,52 +7,59 @@ import { findDates } from './parse-date';
 import * as wording from './wording';
 
 const COLUMN_OF_AGE =
-  /^(?:as )?(?:previous|original|former|old|new|now|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$/i;
+  /^(?:as )?(?:previous|original|former|old|new|now|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$|^(?:from|to)$/i;
 
 /** An appointment that the letter names only to move it or call it off. */
 export function isCalledOff(mention: Mention, letter: Letter): boolean {
-  const { passage, labels, before, after } = mention;
-  // "The hearing of 4 March, which was set on 2 January, is vacated": the verb comes after the next date.
-  const onward = /, ?which\b[^,]*$/.test(after) ? passage.text.slice(mention.end) : after;
-  const rest = onward.split(/\b(?:if|unless)\b/i)[0] ?? '';
-  if (
-    passage.isProse &&
-    (wording.KEPT_BEFORE.test(before) || wording.KEPT_AFTER.test(rest)) &&
-    !wording.CALLED_OFF.test(passage.text) &&
-    !wording.STAY_AWAY.test(before)
-  )
-    return false;
-  const next = letter.passages[passage.index + 1];
-  const isLastInSentence = mention.end + after.length === passage.text.length;
-  const sequel = isLastInSentence && next?.paragraph === passage.paragraph ? next.text : '';
-  if (
-    [rest, sequel].some(
-      (text) => wording.STAY_AWAY_THAT_DAY.test(text) && !isConditional(text) && !findDates(text).length,
-    ) &&
-    !wording.CURRENT.test(before)
-  )
-    return true;
-  if (wording.ONCE_SET_FOR.test(before)) return true;
-  const around = (side: 'right' | 'above') =>
-    passage.isProse ? [] : neighbours(letter, passage, side).map(({ text }) => text);
-  if (around('right').some((text) => wording.ROW_CALLED_OFF.test(text) && !/:|\d/.test(text))) return true;
-  // In a table of old and new, the heading of the row or column can be some cells away.
-  const headings = [
-    ...around('above'),
-    ...(passage.isProse ? [] : rowOf(letter, passage).map(({ text }) => text)),
-  ].filter((text) => COLUMN_OF_AGE.test(text));
-  const age = [...labels, ...headings]
-    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
-    .find(Boolean);
+  const { passage, before } = mention;
+  const [rest, sequel] = [restOf(mention), sequelOf(mention, letter)];
+  const isKept = passage.isProse && (wording.KEPT_BEFORE.test(before) || wording.KEPT_AFTER.test(rest));
+  if (isKept && !wording.CALLED_OFF.test(passage.text) && !wording.STAY_AWAY.test(before)) return false;
+  if ([rest, sequel].some(saysToStayAway) && !wording.CURRENT.test(before)) return true;
+  if (wording.ONCE_SET_FOR.test(before) || isRowCalledOff(mention, letter)) return true;
+  const age = ageOf(mention, letter);
   // A refused request leaves the original date standing.
   if (age) return age === 'former' && !refusesARequest(letter);
   if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
-  if (wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, ''))) return true;
-  return (
-    wording.POINTS_BACK.test(sequel) &&
-    wording.CALLED_OFF.test(sequel) &&
-    !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior)\b/i.test(sequel)
-  );
+  return wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, '')) || callsItOff(sequel);
+}
+
+/** What the sentence goes on to say of the date, up to any condition. */
+function restOf({ passage, before, after, end }: Mention): string {
+  const whole = passage.text.slice(end);
+  // The verb can come after another date: "4 March, which was set on 2 January, is vacated", "… and … are vacated".
+  const isOneOfTwo =
+    /\band\b/.test(after) &&
+    !/\b(?:is|are|will|must|shall|been)\b/.test(before + after) &&
+    /\b(?:are|have been)\b/.test(whole);
+  return (isOneOfTwo || /, ?which\b[^,]*$/.test(after) ? whole : after).split(/\b(?:if|unless)\b/i)[0] ?? '';
+}
+
+/** The next sentence of the paragraph, if no other date comes between. */
+function sequelOf({ passage, after, end }: Mention, letter: Letter): string {
+  const next = letter.passages[passage.index + 1];
+  return end + after.length === passage.text.length && next?.paragraph === passage.paragraph ? next.text : '';
+}
+
+const saysToStayAway = (text: string) =>
+  wording.STAY_AWAY_THAT_DAY.test(text) && !isConditional(text) && !findDates(text).length;
+
+const callsItOff = (sequel: string) =>
+  wording.POINTS_BACK.test(sequel) &&
+  wording.CALLED_OFF.test(sequel) &&
+  !/\b(?:if|unless|may|replaces|supersedes|earlier|previous|prior|(?:after|by|before|from|until) that)\b/i.test(sequel);
+
+const isRowCalledOff = ({ passage }: Mention, letter: Letter) =>
+  !passage.isProse &&
+  neighbours(letter, passage, 'right').some(({ text }) => wording.ROW_CALLED_OFF.test(text) && !/:|\d/.test(text));
+
+function ageOf({ passage, labels }: Mention, letter: Letter) {
+  // In a table of old and new, the heading of the row or column can be some cells away.
+  const cells = passage.isProse ? [] : [...neighbours(letter, passage, 'above'), ...rowOf(letter, passage)];
+  const headings = cells.map(({ text }) => text).filter((text) => COLUMN_OF_AGE.test(text));
+  return [...labels, ...headings]
+    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
+    .find(Boolean);
 }
 
 /** A later sentence that calls something off and gives no date of its own. */

@@ -39,7 +39,12 @@ export function conflictsAmong(
     mentions.some(isBesideCallOff) ||
     (cues.needs !== 'event' &&
       mentions.some((mention) => mention.date === events[0]?.date && laterCallOff(mention, letter)));
-  if (mayBeCalledOff && events.length && !cancelled && !mentions.some(isNew))
+  if (
+    mayBeCalledOff &&
+    events.length &&
+    !(cues.callsOff && cues.event ? cancelled : cancelled?.time) &&
+    !mentions.some(isNew)
+  )
     return [{ reason: 'date-role-unknown', spot: events[0]?.spot }];
   // The only date stands before the words that promise a new one, so it is the old one.
   const promise = letter.find(ANNOUNCES_ANOTHER).find(({ passage }) => !passage.isSmallPrint)?.passage;

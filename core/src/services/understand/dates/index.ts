@@ -61,7 +61,7 @@ export async function datesOf(
     { letter, cues, letterDate: letterDate?.date, today },
     verify,
   );
-  const dates = withoutRepeats(printed.dates.map((date) => asHolderSeesIt(date, kind)));
+  const dates = withoutRepeats(printed.dates.map((date) => asHolderSeesIt(date, kind, printed.dates)));
 
   // The same paragraph about appeals is printed on decisions that the holder won.
   const hasWon = outcome === 'sustained' || outcome === 'remanded';
@@ -100,7 +100,14 @@ export async function datesOf(
   };
 }
 
-function asHolderSeesIt(date: FoundDate, kind: KindId): FoundDate {
+function asHolderSeesIt(date: FoundDate, kind: KindId, all: FoundDate[]): FoundDate {
+  // The later of two ends is the one that was cut short.
+  if (
+    kind === 'parole-termination' &&
+    date.role === 'expiry' &&
+    all.some((other) => other.role === 'expiry' && other.date < date.date)
+  )
+    return { ...date, role: 'history' };
   // The day that parole is cut short is a day to act by, not only a day on which something runs out.
   if (kind === 'parole-termination' && date.role === 'expiry')
     return { ...date, role: 'deadline', purpose: 'status-ends' };

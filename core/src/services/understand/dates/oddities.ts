@@ -9,7 +9,9 @@ import { TO_BE_SET } from './wording';
 
 // Cues can be misled by wording that they do not know. These checks ask whether the answer as a whole is a usual one.
 
-const DEMANDS = cue('must|shall|due|deadline|required|need to|no later than|on or before|please');
+const DEMANDS = cue(
+  'must|shall|(is|are|response|payment) due|^(due|deadline)|deadline is|required|need to|no later than|on or before|please',
+);
 
 export function oddities(
   dates: FoundDate[],

@@ -9,7 +9,8 @@ export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'pas
   const party = passage.isProse
     ? undefined
     : rowOf(letter, passage).findLast(({ text }) => wording.ONLY_A_PARTY.test(text));
-  const subject = party?.text ?? (passage.isProse ? (labels[0] ?? '') : labels.join(' '));
+  const subject =
+    party?.text ?? (passage.isProse ? (labels[0] ?? '') : labels.filter((label) => !/waived/i.test(label)).join(' '));
   const governmentAppealed = letter.find(wording.GOVERNMENT_APPEALED).length > 0;
   if (governmentAppealed && wording.OPPOSING_PARTY.test(subject)) return false;
   if (governmentAppealed && wording.APPEALING_PARTY.test(subject)) return true;

@@ -64,8 +64,9 @@ export const NO_DUTY = cue(
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
   '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
   '(code|link) ~ (expires?|valid|lapses|works?|working|used)',
-  'release date',
-  'office ~ (closed|closes|reopens?)',
+  'release date|(projected|estimated) release',
+  'we received your ~ (ahead of|before|within) (its|the) (due date|deadline)',
+  '(offices?|centers?) ~ (closed|closes|reopens?)',
 );
 
 /** Without these words, a span of dates in a sentence is that of a lease, a job or a fine. */
@@ -84,7 +85,7 @@ export const FORMER = cue(
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
   '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
-  'had planned|(release|excuse) you from',
+  '^from$|had planned|(release|excuse) you from',
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
@@ -107,6 +108,7 @@ export const CALLED_OFF = cue(
   '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
+  'no (hearing|interview) will (be held|take place)|had to be (moved|cancell?ed|postponed)',
   'off (the )?(court s )?(calendar|docket)',
   'will not (take place|be held|go forward)',
   '^(cancell?ed|vacated)',
@@ -149,6 +151,7 @@ export const REQUEST_REFUSED = cue(
 );
 export const POINTS_BACK = cue(
   '^(that|this|the above|the earlier|the original|it)',
+  'that (date|deadline) (is|has been)|(held|appear) ~ (at|on) that (time|date|day)',
   '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
 );
 const NOT_TO_COME = '(do|does|should|need) not (need to |have to )?(appear|come|go|report|attend|return)';

@@ -43,7 +43,8 @@ const NOTICE_LABELS = [cue('^receipt number'), cue('^notice date')];
 
 export function recognise(letter: Letter, clues: Clues): Recognition {
   const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length > 0;
-  const isFromAgency = clues.sender.isOnLetterhead || NOTICE_LABELS.every((label) => letter.find(label).length);
+  const hasNoticeLabels = NOTICE_LABELS.every((label) => letter.find(label).length);
+  const isFromAgency = clues.sender.isOnLetterhead || hasNoticeLabels;
   const scamSigns = isAboutImmigration ? scamSignsOf(letter) : [];
   const unsure = (kind: KindId, doubt: Doubt['reason'] = 'kind-unsure') => ({
     kind,
@@ -54,7 +55,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   if (scamSigns.length) return unsure('suspected-scam');
   if (!isAboutImmigration || letter.find(NOT_GOVERNMENT).length) return unsure('not-a-notice');
 
-  if (!isFromAgency && letter.find(OTHER_SENDER).some(({ passage }) => passage.index < 3))
+  if (!clues.sender.isAtHead && !hasNoticeLabels && letter.find(OTHER_SENDER).some(({ passage }) => passage.index < 3))
     return unsure('not-a-notice');
 
   const scores = scoreKinds(letter, clues);

@@ -20,6 +20,8 @@ export interface Sender {
   offices: string[];
   /** Named in a letterhead, footer or signature, and not only in running text. */
   isOnLetterhead: boolean;
+  /** Named at the top of a page. */
+  isAtHead: boolean;
   agency: Agency;
 }
 
@@ -41,7 +43,12 @@ export function senderOf(letter: Letter): Sender {
   const department = named[0] && lineOf(named[0].office).at(-1);
   const inDepartment = [...new Set(named.map(({ office }) => office))].filter((id) => lineOf(id).at(-1) === department);
   const offices = inDepartment.filter((id) => !inDepartment.some((other) => lineOf(other).slice(1).includes(id)));
-  return { offices, isOnLetterhead: standalone.length > 0, agency: SENDERS[offices[0] ?? '']?.agency ?? 'other' };
+  return {
+    offices,
+    isOnLetterhead: standalone.length > 0,
+    isAtHead: letterhead.length > 0,
+    agency: SENDERS[offices[0] ?? '']?.agency ?? 'other',
+  };
 }
 
 /** Whether a kind that `expected` offices send can come from this sender. */
