@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import words from '../../locales/en';
-import { bareFacts, DOUBT_REASONS, formatDay, formatTime, KIND_IDS } from '../../src';
+import { bareFacts, DOUBT_REASONS, formatDay, formatTime, KIND_IDS, withAddedDate, withKind } from '../../src';
 import { dated, explain, letter, quote, spotAt } from './letters';
 
 const { notes, passed } = words.explanation;
@@ -100,6 +100,22 @@ describe('the warning', () => {
     const { uncertain, warning } = explain(letter('uscis-rfe', { doubts: [{ reason, page: 2 }] }));
     expect(uncertain).toBe(true);
     expect(warning.reasons).toEqual([{ reason, page: 2, text: expect.stringMatching(/^[^{}]+$/) }]);
+  });
+});
+
+describe('a scam that borrows a real title', () => {
+  const scam = letter('suspected-scam', { scamSigns: ['secrecy'], doubts: [{ reason: 'kind-unsure' }] });
+
+  test('is uncertain, with no advice to go by its title', () => {
+    expect(explain(scam)).toMatchObject({ uncertain: true, warning: { reasons: [] } });
+  });
+
+  test('keeps its warning and signs, and names no sender, once the user has picked that title and a date', () => {
+    const renamed = withAddedDate(withKind(scam, 'civil-fine'), 'own', { role: 'deadline', date: '2027-03-09' });
+    const { warning, details, sender } = explain(renamed);
+    expect(warning.reasons[0].text).toBe(words.kinds['suspected-scam'].summary);
+    expect(details.map(({ id }) => id)).toEqual(['scamSigns']);
+    expect(sender).toBeUndefined();
   });
 });
 

@@ -11,6 +11,7 @@ import { detailsOf } from './details';
 import type { Explanation } from './explanation';
 import { formatDay } from './format';
 import { dateNoteOf, isToActOn, keyDatesOf } from './key-dates';
+import { isRenamedScam, isUncertain, warningOf } from './warning';
 
 export interface Reader {
   language: Language;
@@ -18,7 +19,6 @@ export interface Reader {
   allowList?: AllowList;
 }
 
-export const UNCERTAIN_BELOW = 0.6;
 const TERMS: Record<string, { term: string } | undefined> = glossary;
 
 /** Puts a letter's facts into the reader's language. Every sentence comes from the catalogue, or is quoted. */
@@ -28,21 +28,20 @@ export function compose(facts: Facts, words: Words, { language, today, allowList
   const { steps, senders, attorney, notes } = words.explanation;
   const agency = agencyOf(facts);
   const reason = entry.attorney ?? concernOf(facts, agency);
-  const uncertain = facts.confidence < UNCERTAIN_BELOW || facts.doubts.length > 0;
   return {
     noticeType: facts.kind,
     agency,
     language,
     title,
-    sender: agency === 'other' ? undefined : fill(notes.sender, { sender: senders[agency] }),
+    sender: agency === 'other' || isRenamedScam(facts) ? undefined : fill(notes.sender, { sender: senders[agency] }),
     summary,
     whyItMatters: why,
     nextSteps: [action, ...entry.steps.map((step) => steps[step]), next],
     keyDates: keyDatesOf(facts, words, today),
     dateNote: dateNoteOf(facts, words),
     confidence: facts.confidence,
-    uncertain,
-    warning: uncertain ? warningOf(facts, words) : undefined,
+    uncertain: isUncertain(facts),
+    warning: warningOf(facts, words),
     attorneyFlag: reason !== undefined,
     attorneyReason: reason && attorney[reason],
     details: detailsOf(facts, words),
@@ -74,18 +73,6 @@ function concernOf(facts: Facts, agency: Agency): KindEntry['attorney'] {
   if (facts.kind !== 'unknown-notice') return undefined;
   if (facts.mentionsRemoval) return 'removal';
   return facts.dates.some(isToActOn) || facts.periods.length ? 'unknown' : undefined;
-}
-
-function warningOf({ doubts }: Facts, { explanation }: Words): Explanation['warning'] {
-  return {
-    text: explanation.warning,
-    reasons: doubts.map(({ reason, page, spot }) => ({
-      reason,
-      text: fill(explanation.doubts[reason], { page: page ?? 1 }),
-      page: spot?.page ?? page,
-      crop: spot?.crop,
-    })),
-  };
 }
 
 /** The sentences that the product says in its own voice. Quotes from the letter are not among them. */

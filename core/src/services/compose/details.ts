@@ -5,6 +5,7 @@ import type { Words } from '../words';
 import { wordsFor } from './catalogue';
 import type { Detail } from './explanation';
 import { formatDay } from './format';
+import { isRenamedScam } from './warning';
 
 type Value = Detail['values'][number];
 const own = (text: string | undefined | false): Value[] => (text ? [{ text, quoted: false }] : []);
@@ -19,7 +20,7 @@ export function detailsOf(facts: Facts, words: Words): Detail[] {
     );
   const application = wordsFor(words.forms, facts.application);
   const values: Partial<Record<keyof typeof details, Value[]>> =
-    facts.kind === 'suspected-scam'
+    facts.kind === 'suspected-scam' || isRenamedScam(facts)
       ? { scamSigns: facts.scamSigns.flatMap((sign) => own(scamSigns[sign])) }
       : {
           outcome: own(facts.outcome && outcomes[facts.outcome]),

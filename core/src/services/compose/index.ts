@@ -5,3 +5,4 @@ export { type Detail, type Explanation, explanationSchema, type KeyDate } from '
 export { formatDay, formatTime } from './format';
 export { isPredictive } from './predictions';
 export { datesToKeep } from './key-dates';
+export { isUncertain } from './warning';
