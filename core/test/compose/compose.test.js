@@ -165,6 +165,14 @@ describe('details', () => {
     ]);
   });
 
+  test('the A-number is explained, once, where a step asks for it', () => {
+    const termsOf = (kind, terms) =>
+      explain(letter(kind, { aNumbers: ['000111222'], terms })).terms.map(({ term }) => term);
+    expect(termsOf('court-hearing-master', [])).toEqual(['A-number']);
+    expect(termsOf('court-hearing-master', ['a-number'])).toEqual(['A-number']);
+    expect(termsOf('uscis-rfe', [])).toEqual([]);
+  });
+
   test('ids that the catalogue does not know are passed over', () => {
     const { terms, details } = explain(letter('uscis-rfe', { application: 'constructor', terms: ['gone', 'alien'] }));
     expect(terms).toEqual([{ term: 'alien', meaning: words.glossary.alien }]);

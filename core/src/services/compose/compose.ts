@@ -4,6 +4,7 @@ import type { Facts } from '../../utils/facts';
 import { fill } from '../../utils/fill';
 import type { Agency } from '../../utils/kinds';
 import type { Language } from '../../utils/languages';
+import { unique } from '../../utils/lists';
 import { type AllowList, linksFor } from '../links';
 import type { Words } from '../words';
 import { CATALOGUE, type KindEntry, wordsFor } from './catalogue';
@@ -28,6 +29,8 @@ export function compose(facts: Facts, words: Words, { language, today, allowList
   const { steps, senders, attorney, notes } = words.explanation;
   const agency = agencyOf(facts);
   const reason = entry.attorney ?? concernOf(facts, agency);
+  // Our step asks for it, and a court prints it without saying what it is.
+  const needsANumber = entry.steps.includes('courtStatus') && facts.aNumbers.length > 0;
   return {
     noticeType: facts.kind,
     agency,
@@ -45,7 +48,7 @@ export function compose(facts: Facts, words: Words, { language, today, allowList
     attorneyFlag: reason !== undefined,
     attorneyReason: reason && attorney[reason],
     details: detailsOf(facts, words),
-    terms: facts.terms.flatMap((id) => {
+    terms: unique([...facts.terms, ...(needsANumber ? ['a-number'] : [])]).flatMap((id) => {
       const [term, meaning] = [TERMS[id]?.term, wordsFor(words.glossary, id)];
       return term && meaning ? { term, meaning } : [];
     }),

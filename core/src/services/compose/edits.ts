@@ -12,7 +12,7 @@ export interface DateEntry {
 
 type Reason = Doubt['reason'];
 const ABOUT_THE_KIND: Reason[] = ['kind-unsure', 'marks-unreadable'];
-const ABOUT_A_MISSING_DATE: Reason[] = [
+export const ABOUT_A_MISSING_DATE: Reason[] = [
   'date-missing',
   'date-unreadable',
   'date-conflict',
