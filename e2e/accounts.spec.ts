@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { button, explain, heading, HEARING, openHome } from './support/letters';
 import { openAsReturning } from './support/saved-notices';
 import { expect, test } from './support/test';
-import { loadWording } from './support/wording';
+import { loadWording, titleOf } from './support/wording';
 
 const { words, core } = loadWording('en');
 const { account } = words;
 const PASSWORD = 'a long test password';
-const TITLE = core.kinds['court-hearing-master'].title;
+const TITLE = titleOf(core, 'court-hearing-master');
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { addFiles, button, heading, HEARING, openHome, sample } from './support/letters';
 import { expect, test } from './support/test';
+import { titleOf } from './support/wording';
 
 const file = (name, buffer, mimeType = 'image/jpeg') => ({ name, buffer, mimeType });
 const paper = (width, height) => sharp({ create: { width, height, channels: 3, background: 'white' } });
@@ -81,5 +82,5 @@ test('a PDF that the server refuses is named, and the pages can then be fixed', 
   await button(page, words.explanation.fixPages).click();
   await button(page, 'Remove page 2').click();
   await button(page, words.capture.submit).click();
-  await expect(heading(page, core.kinds['uscis-rfe'].title)).toBeVisible();
+  await expect(heading(page, titleOf(core, 'uscis-rfe'))).toBeVisible();
 });

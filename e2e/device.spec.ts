@@ -28,6 +28,15 @@ const setVisibility = (page, value) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 
+async function turnLockOn(page) {
+  await page.getByRole('switch', { name: 'Lock this app' }).click();
+  await expect(page.getByText('If you forget this PIN')).toBeVisible();
+  await field(page, 'App PIN').fill('2468');
+  await field(page, 'Type the PIN again').fill('2468');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 async function addReceipt(page, typed) {
   await button(page, 'Add a receipt number').click();
   await field(page, 'Receipt number').fill(typed);
@@ -97,12 +106,7 @@ test('Acceptance check 7: with the lock on, leaving the app hides everything unt
   page,
 }) => {
   await withHearing(page, 10);
-  await page.getByRole('switch', { name: 'Lock this app' }).click();
-  await expect(page.getByText('If you forget this PIN')).toBeVisible();
-  await field(page, 'App PIN').fill('2468');
-  await field(page, 'Type the PIN again').fill('2468');
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await turnLockOn(page);
   await button(page, 'Back').click();
   await expect(page.getByTestId('notice-row')).toBeVisible();
 
@@ -225,4 +229,35 @@ test('the app has a manifest and icons to be installed with', async ({ page, con
   expect(errors).toEqual([]);
   for (const { src } of JSON.parse(data).icons)
     expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+});
+
+test("Acceptance check 12: the voice shortcut's address opens Rights, before onboarding and while locked", async ({
+  page,
+}) => {
+  const rights = page.getByRole('heading', { level: 1, name: 'Know your rights' });
+  await page.goto('/rights');
+  await expect(rights).toBeVisible();
+
+  await withHearing(page, 10);
+  await turnLockOn(page);
+  await page.goto('/rights');
+  await expect(rights).toBeVisible();
+  await button(page, 'Family plan').click();
+  await expect(page.getByRole('heading', { name: 'This app is locked' })).toBeVisible();
+});
+
+test('a toast leaves the main button in view', async ({ page }) => {
+  await openAsReturning(page, '/receipts');
+  await addReceipt(page, 'abc1234567890');
+  await button(page, 'Copy').click();
+  await expect(page.getByRole('status')).not.toBeEmpty();
+  const toast = await page.getByRole('status').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await button(page, 'Add a receipt number').boundingBox()).y);
+});
+
+test('Rights stays on the first screen of Home, however many dates there are', async ({ page }) => {
+  await importCopy(page, copyOf([20, 30, 40].map((days) => ({ facts: hearingOn(inDays(days)), pages: [] }))));
+  await page.goto('/');
+  await expect(page.getByTestId('date-row').first()).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Know your rights' })).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,8 @@
 import { formatDay } from '../core/src/services/compose/format';
 import { button, explain, heading, HEARING, openHome, sample } from './support/letters';
+import { copyOf, hearingOn, importCopy } from './support/saved-notices';
 import { expect, test } from './support/test';
-import { loadWording } from './support/wording';
+import { loadWording, titleOf } from './support/wording';
 
 const choose = (place, name) => place.getByRole('radio', { name, exact: true }).click();
 
@@ -13,7 +14,12 @@ test('Acceptance check 2: a guest reads a two-page hearing notice in Spanish', a
   await expect(date).toContainText(core.explanation.labels.hearing);
   await expect(date).toContainText(/1 de junio de 2027/);
   await expect(date).toContainText('1:00 PM');
+  await expect(date).toContainText(words.explanation.afternoon);
   await expect(date.getByRole('img')).toBeVisible();
+  // With no scrolling: what it means, when it is, and the way to the letter.
+  await expect(page.getByText(core.kinds['court-hearing-master'].summary)).toBeInViewport({ ratio: 1 });
+  await expect(date.getByText('1:00 PM')).toBeInViewport();
+  await expect(button(page, words.explanation.seeLetter)).toBeInViewport();
   // Page 1 prints the date that this notice replaces.
   await expect(page.getByTestId('other-date')).toHaveCount(0);
   for (const part of ['keyDate', 'meaning', 'why', 'next'])
@@ -76,7 +82,7 @@ test('a date can be confirmed and corrected, the kind changed, and a receipt num
   await expect(date).toContainText(explanation.confirmed);
 
   await button(date, explanation.editDate).click();
-  await choose(dialog, 'February');
+  await choose(dialog, 'February (2)');
   await dialog.getByLabel('Day', { exact: true }).fill('30');
   await dialog.getByLabel('Year').fill('2028');
   await button(dialog, common.save).click();
@@ -88,10 +94,10 @@ test('a date can be confirmed and corrected, the kind changed, and a receipt num
   await button(page, explanation.saveReceipt).click();
   await expect(page.getByText(explanation.receiptSaved)).toBeVisible();
 
-  const { title } = core.kinds['uscis-intent-to-deny'];
+  const title = titleOf(core, 'uscis-intent-to-deny');
   await button(page, explanation.wrongKind).click();
   await page.getByLabel(explanation.kinds.search).fill('deny INTENT');
-  await button(page, title).click();
+  await page.getByRole('button', { name: title }).click();
   await heading(page, title).waitFor();
   await page.reload();
   await expect(heading(page, title)).toBeVisible();
@@ -105,11 +111,11 @@ test('with no photo and no connection, a kind is picked and its date added by ha
   await button(page, words.capture.noPhoto).waitFor();
   await context.setOffline(true);
   await button(page, words.capture.noPhoto).click();
-  await button(page, core.kinds['court-hearing-master'].title).click();
+  await page.getByRole('button', { name: titleOf(core, 'court-hearing-master') }).click();
 
   await button(page, explanation.addDate).click();
   const dialog = page.getByRole('dialog');
-  await choose(dialog, 'March');
+  await choose(dialog, 'March (3)');
   await dialog.getByLabel('Day', { exact: true }).fill('4');
   await dialog.getByLabel('Year').fill('2027');
   await dialog.getByLabel('Hour').fill('8');
@@ -127,7 +133,7 @@ test("the sample letter is really read, is marked, and stays out of the user's d
   const { words, core } = await openHome(page);
   await button(page, words.home.trySample).click();
 
-  await expect(heading(page, core.kinds['uscis-biometrics'].title)).toBeVisible();
+  await expect(heading(page, titleOf(core, 'uscis-biometrics'))).toBeVisible();
   await expect(page.getByText(words.explanation.sample)).toBeVisible();
   await expect(page.getByTestId('key-date')).toContainText('Wednesday, January 27, 2027');
   await expect(page.getByTestId('uncertainty')).toHaveCount(0);
@@ -139,6 +145,18 @@ test("the sample letter is really read, is marked, and stays out of the user's d
   await page.goto('/');
   await expect(page.getByTestId('notice-row')).toContainText(words.device.notices.sample);
   await expect(page.getByTestId('date-row')).toHaveCount(0);
+});
+
+test('a phone or form number is never broken across lines', async ({ page }) => {
+  await importCopy(page, copyOf([{ facts: hearingOn('2099-06-01'), pages: [] }]));
+  await page.goto('/letters/letter-0');
+  for (let width = 320; width <= 440; width += 20) {
+    await page.setViewportSize({ width, height: 844 });
+    for (const number of ['1-800-898-7180', 'EOIR-33']) {
+      const text = page.getByText(number, { exact: true }).first();
+      expect(await text.evaluate((element) => element.getClientRects().length)).toBe(1);
+    }
+  }
 });
 
 test('the original of a PDF is drawn, page by page', async ({ page }) => {

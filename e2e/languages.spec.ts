@@ -2,7 +2,7 @@ import { LANGUAGE_NAMES, LANGUAGES } from '../core/src/utils/languages';
 import { button, explain, heading, openHome, sample } from './support/letters';
 import { keptForOffline } from './support/saved-notices';
 import { expect, test } from './support/test';
-import { loadWording } from './support/wording';
+import { loadWording, titleOf } from './support/wording';
 
 const english = loadWording('en').core;
 
@@ -14,7 +14,7 @@ for (const language of LANGUAGES) {
     const { words, core } = await openHome(page, language);
     await explain(page, words, [sample('evidence-request.pdf')]);
     const kind = core.kinds['uscis-rfe'];
-    await expect(heading(page, kind.title)).toBeVisible();
+    await expect(heading(page, titleOf(core, 'uscis-rfe'))).toBeVisible();
     await expect(page.getByText(kind.why, { exact: true })).toBeVisible();
     // Monday 15 March 2027, from our own names, in the Gregorian calendar.
     const date = core.calendar.date
@@ -29,7 +29,7 @@ for (const language of LANGUAGES) {
     await context.setOffline(true);
     if (language !== 'en') {
       await button(page, words.explanation.english).click();
-      await expect(heading(page, english.kinds['uscis-rfe'].title)).toBeVisible();
+      await expect(heading(page, titleOf(english, 'uscis-rfe'))).toBeVisible();
     }
     await page.goto('/rights');
     for (const { title, points } of Object.values(core.rights.sections)) {

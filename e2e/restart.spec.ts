@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addFiles, button, heading, HEARING, openHome } from './support/letters';
 import { expect, test } from './support/test';
+import { titleOf } from './support/wording';
 
 // This test kills its server, so it has one of its own.
 const PORT = String(Number(process.env.E2E_PORT ?? 8091) + 1);
@@ -35,7 +36,7 @@ test('a letter outlives kill -9 of the server in mid-explanation', async ({ page
     kill = await serve(dataDir);
     await page.goto('/letters');
     await expect(page.getByTestId('notices').getByTestId('notice-row')).toContainText(
-      core.kinds['court-hearing-master'].title,
+      titleOf(core, 'court-hearing-master'),
       {
         timeout: 150_000,
       },

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { require } from 'tsx/cjs/api';
 import { LANGUAGE_NAMES } from '../../core/src/utils/languages';
 
 function readFolder(workspace, language) {
@@ -16,3 +17,8 @@ export const loadWording = (language) => ({
   words: readFolder('app', language),
   core: readFolder('core', language),
 });
+
+const { splitTitle } = require('../../app/src/utils/titles.ts', import.meta.url);
+
+/** A kind's title as headings and lists show it. */
+export const titleOf = (core, kind) => splitTitle(core.kinds[kind].title).plain;

@@ -1,5 +1,6 @@
 import { bareFacts, KINDS_BY_AGENCY, withKind, type KindId } from '@notice/core';
 import { useRef } from 'react';
+import { splitTitle } from '../utils/titles';
 import { useAppNavigation } from './useAppNavigation';
 import { useNotice, useNoticeActions } from './useNotice';
 import { useAddNotice } from './useNotices';
@@ -19,7 +20,8 @@ export function useKindGroups(query: string) {
     sender: explanation.senders[group.agency],
     kinds: group.kinds
       .map((id) => ({ id, title: kinds[id].title }))
-      .filter(({ title }) => wanted.every((word) => plain(title).includes(word))),
+      .filter(({ title }) => wanted.every((word) => plain(title).includes(word)))
+      .map(({ id, title }) => ({ id, ...splitTitle(title) })),
   })).filter((group) => group.kinds.length > 0);
 }
 

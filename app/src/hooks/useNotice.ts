@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import type { FileBytes } from '../services/api';
 import { setReminder } from '../services/scheduler/reminders';
 import { readExcerpts, readPages } from '../services/store/noticeFiles';
-import { editFacts, markDate, replacePages, retryNotice } from '../services/store/notices';
+import { editFacts, markDate, replacePages, retryNotice, setPerson } from '../services/store/notices';
 import { deleteRecord } from '../services/store/records';
 import { selectReadingId, statusOf } from '../services/store/selectors';
 import { joinExcerpts } from '../utils/excerpts';
@@ -51,6 +51,7 @@ export function useNoticeActions(id: string) {
     retry: () => save(retryNotice(id)),
     replacePages: (pages: FileBytes[]) => save(replacePages(id, pages)),
     editFacts: (facts: Facts) => save(editFacts(id, facts)),
+    setPerson: (typed: string) => save(setPerson(id, typed)),
     confirmDate: (dateId: string) => save(markDate(id, 'confirmedDateIds', dateId, true)),
     restoreDate: (dateId: string) => save(markDate(id, 'retiredDateIds', dateId, false)),
     setReminder: (dateId: string, on: boolean) => save(setReminder(id, dateId, on)),

@@ -4,12 +4,14 @@ import {
   formatTime,
   isolateLeftToRight,
   isRightToLeft,
+  wordsFor,
   type DateFact,
   type Day,
 } from '@notice/core';
 import { useMemo } from 'react';
 import type { NoticeDate } from '../utils/noticeDates';
 import type { Notice } from '../utils/records';
+import { splitTitle } from '../utils/titles';
 import { useToday } from './useStore';
 import { useWords } from './useWords';
 
@@ -19,7 +21,10 @@ export function useNoticeWords() {
   const today = useToday();
   return useMemo(
     () => ({
-      titleOf: ({ facts }: Notice) => (facts ? core.kinds[facts.kind].title : words.device.notices.untitled),
+      titleOf: ({ facts }: Notice) =>
+        facts ? splitTitle(core.kinds[facts.kind].title).plain : words.device.notices.untitled,
+      officialNameOf: ({ facts }: Notice) => facts && splitTitle(core.kinds[facts.kind].title).official,
+      applicationOf: ({ facts }: Notice) => wordsFor(core.forms, facts?.application),
       labelOf: ({ notice: { facts }, date }: NoticeDate) =>
         (facts && compose(facts, core, { language, today }).keyDates.find(({ id }) => id === date.id)?.label) ?? '',
       dayText: (day: Day) => formatDay(day, core, { weekday: false }),

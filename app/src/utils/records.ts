@@ -40,6 +40,8 @@ export const noticeSchema = synced.extend({
   retiredDateIds: z.array(z.string()),
   /** Later letters that, the user said, leave a date of this one standing. */
   keptDates: z.array(z.object({ dateId: z.string(), despiteNoticeId: idSchema })),
+  /** Whose letter it is, as the user typed it. */
+  person: z.string().optional(),
   /** The invented letter. It has no place among the user's dates and never syncs. */
   sample: z.boolean().optional(),
 });

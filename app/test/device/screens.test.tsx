@@ -1,20 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setReminder } from '../../src/services/scheduler/reminders';
-import { addNotice } from '../../src/services/store/notices';
-import { renderApp, settle, startTestApp } from '../support/app';
+import { addNotice, markDate } from '../../src/services/store/notices';
+import { renderApp, settle, startTestApp, TODAY } from '../support/app';
 import { storage } from '../support/files';
+import { press, type } from '../support/gestures';
 import { hearing, page } from '../support/letters';
 import { centre } from '../support/notifications';
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await settle(100);
-}
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
-  await settle(100);
-}
 
 test('Acceptance check 6: a receipt number is saved in capitals, and a malformed one is refused', async () => {
   const app = await startTestApp();
@@ -56,6 +47,43 @@ test('notices are found by title and by status', async () => {
   await type('Search by name', '');
   await press('Waiting', 'radio');
   expect(screen.getByTestId('notice-row')).toHaveTextContent(/New letter/);
+});
+
+test('a letter in doubt says so in every list, and its date does until the user has checked it', async () => {
+  const app = await startTestApp();
+  const id = await app.run(
+    addNotice({ facts: hearing('2027-06-01', { doubts: [{ reason: 'page-blurry', page: 1 }] }) }),
+  );
+  await app.run(addNotice({ facts: hearing('2027-06-01', { kind: 'unreadable', dates: [], confidence: 0 }) }));
+  await renderApp(app);
+  expect(screen.getByTestId('date-row')).toHaveTextContent(/Check your letter/);
+  await app.run(markDate(id, 'confirmedDateIds', 'hearing', true));
+  expect(screen.getByTestId('date-row')).not.toHaveTextContent(/Check your letter/);
+
+  await press('All notices');
+  await press('Check your letter', 'radio');
+  expect(screen.getByTestId('notice-row')).toHaveTextContent(/Short court hearing.*Check your letter/s);
+  await press('Not explained', 'radio');
+  expect(screen.getByTestId('notice-row')).toHaveTextContent(/could not read/);
+  expect(screen.queryByText('Explained')).toBeNull();
+});
+
+test('a letter is given a person, who shows by its date, outlives a restart and can be searched for', async () => {
+  const app = await startTestApp();
+  await app.run(addNotice({ facts: hearing('2027-07-01', { aNumbers: ['000333444'] }) }));
+  const view = await renderApp(app, `/letters/${await app.run(addNotice({ facts: hearing(TODAY) }))}`);
+  await press('Whose letter is this?');
+  await type('A first name or a nickname', ' Zoé ');
+  await press('Save');
+  view.unmount();
+
+  await renderApp(await startTestApp());
+  expect(screen.getAllByTestId('date-row')[0]).toHaveTextContent(/ZoéToday/);
+  await press('All notices');
+  await type('Search by name', 'zoe master');
+  expect(screen.getByTestId('notice-row')).toHaveTextContent(/Zoé/);
+  await type('Search by name', 'A000-333-444');
+  expect(screen.getByTestId('notice-row')).not.toHaveTextContent(/Zoé/);
 });
 
 test('agreeing that a hearing was moved passes its reminders to the new date', async () => {

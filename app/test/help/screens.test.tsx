@@ -16,14 +16,17 @@ async function press(text) {
 
 beforeEach(() => fetch.mockReset().mockRejectedValue(new Error('offline')));
 
+const LAYOUT_MARKS = /[\u2060-\u2069]/g;
+const textOf = (node) => (typeof node === 'string' ? node : (node.children ?? []).map(textOf).join(''));
+
 test.each(LANGUAGES)(
   'Acceptance check 1: a fresh install shows every rights section offline in %s',
   async (language) => {
     updatePreferences({ language, disclaimerAccepted: false });
     await renderApp(await startTestApp({ online: false }), '/rights');
-    const drawn = JSON.stringify(screen.toJSON(), (key, value) => (key === 'props' ? undefined : value));
+    const drawn = textOf(screen.toJSON()).replace(LAYOUT_MARKS, '');
     for (const { title, points } of Object.values((await loadWords(language)).rights.sections))
-      for (const text of [title, ...points]) expect(drawn).toContain(JSON.stringify(text));
+      for (const text of [title, ...points]) expect(drawn).toContain(text.replace(LAYOUT_MARKS, ''));
     expect(fetch).not.toHaveBeenCalled();
   },
 );

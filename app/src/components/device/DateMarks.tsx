@@ -1,23 +1,40 @@
-import type { DateFact } from '@notice/core';
+import { isUncertain } from '@notice/core';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { Text } from '../ui';
+import type { NoticeDate } from '../../utils/noticeDates';
+import { IconLine, Text } from '../ui';
+import { Person } from './Person';
 
-/** What a list must not leave out about a date: that it has passed, and that the letter does not print it. */
-export function DateMarks({ date: { date, sum } }: { date: DateFact }) {
-  const { explanation, chat } = useWords().core;
+/** What a list must not leave out about a date: whose it is, and that it is today, past, calculated or in doubt. */
+export function DateMarks({ notice, date: { id, date, sum, userEdited } }: NoticeDate) {
+  const {
+    core: { explanation, chat },
+    words: { device },
+  } = useWords();
   const today = useToday();
+  const checked = userEdited || notice.confirmedDateIds.includes(id);
   return (
     <>
+      <Person notice={notice} />
+      {date === today && (
+        <IconLine icon="clock" bold color="caution">
+          {device.timeline.today}
+        </IconLine>
+      )}
       {date < today && (
-        <Text variant="small" bold color="caution">
+        <IconLine icon="clock" bold color="caution">
           {sum ? explanation.passed.maybeLabel : explanation.passed.label}
-        </Text>
+        </IconLine>
       )}
       {!!sum && (
         <Text variant="small" color="muted">
           {chat.date.calculated}
         </Text>
+      )}
+      {!checked && notice.facts && isUncertain(notice.facts) && (
+        <IconLine icon="warning" color="caution">
+          {device.status.unsure}
+        </IconLine>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNoticeWords } from '../../hooks/useNoticeWords';
 import type { NoticeDate } from '../../utils/noticeDates';
-import { ListRow } from '../ui';
+import { ListRow, Text } from '../ui';
 import { DateMarks } from './DateMarks';
 
 export function DateRow({ notice, date }: NoticeDate) {
@@ -12,10 +12,13 @@ export function DateRow({ notice, date }: NoticeDate) {
       testID="date-row"
       icon={notice.reminders.some(({ dateId }) => dateId === date.id) ? 'reminder' : 'calendar'}
       title={whenText(date)}
-      subtitle={`${labelOf({ notice, date })}\n${titleOf(notice)}`}
       onPress={() => navigation.navigate('Explanation', { noticeId: notice.id })}
     >
-      <DateMarks date={date} />
+      <Text variant="small">{labelOf({ notice, date })}</Text>
+      <Text variant="small" color="muted">
+        {titleOf(notice)}
+      </Text>
+      <DateMarks notice={notice} date={date} />
     </ListRow>
   );
 }

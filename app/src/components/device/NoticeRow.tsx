@@ -5,36 +5,37 @@ import { useNoticeWords } from '../../hooks/useNoticeWords';
 import { useWords } from '../../hooks/useWords';
 import { dayOf } from '../../utils/noticeDates';
 import type { Notice } from '../../utils/records';
-import { Icon, ListRow, Row, Text } from '../ui';
+import { shownStatus } from '../../utils/shownStatus';
+import { IconLine, ListRow } from '../ui';
+import { Person } from './Person';
 
 const STATUS_LOOKS = {
   pending: { icon: 'clock', color: 'caution' },
   processing: { icon: 'retry', color: 'action' },
   explained: { icon: 'done', color: 'action' },
+  unsure: { icon: 'warning', color: 'caution' },
   failed: { icon: 'warning', color: 'caution' },
 } as const;
 
 export function NoticeRow({ notice, ...rest }: { notice: Notice; trailing?: ReactNode; disabled?: boolean }) {
   const { device } = useWords().words;
   const navigation = useAppNavigation();
-  const { titleOf, dayText } = useNoticeWords();
-  const stored = useNoticeStatus(notice.id) ?? notice.status;
-  const status = stored === 'explained' && notice.facts?.kind === 'unreadable' ? 'failed' : stored;
+  const { titleOf, applicationOf, dayText } = useNoticeWords();
+  const status = shownStatus(notice, useNoticeStatus(notice.id) ?? notice.status);
+  const lines = [applicationOf(notice), notice.sample ? device.notices.sample : dayText(dayOf(notice))];
   const { icon, color } = STATUS_LOOKS[status];
   return (
     <ListRow
       testID="notice-row"
       title={titleOf(notice)}
-      subtitle={notice.sample ? device.notices.sample : dayText(dayOf(notice))}
+      subtitle={lines.filter(Boolean).join('\n')}
       {...rest}
       onPress={() => navigation.navigate('Explanation', { noticeId: notice.id })}
     >
-      <Row gap="xs">
-        <Icon name={icon} color={color} size={18} />
-        <Text variant="small" color={color}>
-          {device.status[status]}
-        </Text>
-      </Row>
+      <Person notice={notice} />
+      <IconLine icon={icon} color={color}>
+        {device.status[status]}
+      </IconLine>
     </ListRow>
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCramped } from '../../hooks/useCramped';
 import { useNoticeWords } from '../../hooks/useNoticeWords';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -9,6 +10,7 @@ import type { TimelineItem } from '../../utils/timeline';
 import { space } from '../../utils/tokens';
 import { IconBadge, List, ListRow, Row, Stack, Text } from '../ui';
 import { DateMarks } from './DateMarks';
+import { Person } from './Person';
 
 const BADGE = 36;
 const ICONS = { today: 'place', notice: 'letter', date: 'calendar', event: 'person' } as const;
@@ -23,7 +25,9 @@ export const TimelineRow = memo(function TimelineRow({ item, last, onOpenEvent }
   const { colors } = useTheme();
   const { timeline } = useWords().words.device;
   const navigation = useAppNavigation();
-  const { titleOf, labelOf, dayText, whenText } = useNoticeWords();
+  const { titleOf, applicationOf, labelOf, dayText, whenText } = useNoticeWords();
+  // Beside the line, an arrow would leave large text no room for a whole word.
+  const arrow = useCramped() ? false : undefined;
   const isToday = item.type === 'today';
 
   return (
@@ -38,17 +42,27 @@ export const TimelineRow = memo(function TimelineRow({ item, last, onOpenEvent }
         </Text>
         {item.type === 'event' && (
           <List>
-            <ListRow title={item.event.title} subtitle={item.event.note} onPress={() => onOpenEvent(item.event)} />
+            <ListRow
+              title={item.event.title}
+              subtitle={item.event.note}
+              trailing={arrow}
+              onPress={() => onOpenEvent(item.event)}
+            />
           </List>
         )}
         {'notice' in item && (
           <List>
             <ListRow
               title={item.type === 'date' ? labelOf(item) : titleOf(item.notice)}
-              subtitle={item.type === 'date' ? titleOf(item.notice) : undefined}
+              subtitle={item.type === 'date' ? titleOf(item.notice) : applicationOf(item.notice)}
+              trailing={arrow}
               onPress={() => navigation.navigate('Explanation', { noticeId: item.notice.id })}
             >
-              {item.type === 'date' && <DateMarks date={item.date} />}
+              {item.type === 'date' ? (
+                <DateMarks notice={item.notice} date={item.date} />
+              ) : (
+                <Person notice={item.notice} />
+              )}
             </ListRow>
           </List>
         )}

@@ -1,22 +1,27 @@
 import type { Facts } from '@notice/core';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useDateEditing } from '../../hooks/useDateEditing';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../ui';
 import { Crop } from './Crop';
 import { DateEditor } from './DateEditor';
 
-export function AddDate({ noticeId, facts }: { noticeId: string; facts: Facts }) {
+interface Props extends Pick<ComponentProps<typeof Button>, 'variant' | 'compact'> {
+  noticeId: string;
+  facts: Facts;
+}
+
+export function AddDate({ noticeId, facts, ...look }: Props) {
   const { explanation } = useWords().words;
   const { add } = useDateEditing(noticeId, facts);
   const [open, setOpen] = useState(false);
   const unread = facts.doubts.find(({ spot }) => spot?.crop)?.spot;
   return (
     <>
-      <Button compact variant="secondary" icon="add" label={explanation.addDate} onPress={() => setOpen(true)} />
+      <Button {...look} icon="add" label={explanation.addDate} onPress={() => setOpen(true)} />
       {open && (
         <DateEditor
-          crop={<Crop crop={unread?.crop} page={unread?.page} />}
+          crop={<Crop smallPrint crop={unread?.crop} page={unread?.page} />}
           onSave={add}
           onClose={() => setOpen(false)}
         />

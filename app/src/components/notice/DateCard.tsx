@@ -1,4 +1,4 @@
-import type { DateFact, Facts, KeyDate } from '@notice/core';
+import type { DateFact, Detail, Facts, KeyDate } from '@notice/core';
 import { useState } from 'react';
 import { useCalendarFile } from '../../hooks/useCalendarFile';
 import { useDateEditing } from '../../hooks/useDateEditing';
@@ -13,24 +13,29 @@ import { Button, Callout, Card, Divider, Icon, Row, Stack, Text, Toggle } from '
 import { Crop } from './Crop';
 import { DateEditor } from './DateEditor';
 import { FindHelpButton } from './FindHelpButton';
+import { Venue } from './Venue';
+import { When } from './When';
 
 interface Props {
   notice: Notice;
   facts: Facts;
   date: KeyDate;
-  /** The date that matters most. */
-  main?: boolean;
+  /** One of the dates that matter most. */
+  lead?: boolean;
+  /** Where and how to attend. */
+  venue?: Detail[];
+  testID?: string;
 }
 
 /** A date three ways, so that a misreading shows: in words, as printed, and on the user's own page. */
-export function DateCard({ notice, facts, date, main }: Props) {
+export function DateCard({ notice, facts, date, lead, venue = [], testID }: Props) {
   const { colors } = useTheme();
   const fact = facts.dates.find(({ id }) => id === date.id);
   const retired = notice.retiredDateIds.includes(date.id);
   if (!fact) return null;
 
   return (
-    <Card testID={main ? 'key-date' : 'other-date'} style={main && { borderColor: colors.action, borderWidth: 2 }}>
+    <Card testID={testID} style={lead && { borderColor: colors.action, borderWidth: 2 }}>
       {retired && <RetiredNote noticeId={notice.id} dateId={date.id} />}
       <Stack gap="xs">
         <Row>
@@ -39,14 +44,7 @@ export function DateCard({ notice, facts, date, main }: Props) {
             {date.label}
           </Text>
         </Row>
-        <Text variant={main ? 'date' : 'heading'} level={0}>
-          {date.dateInWords}
-        </Text>
-        {!!date.timeInWords && (
-          <Text variant="heading" level={0} language="en">
-            {date.timeInWords}
-          </Text>
-        )}
+        <When date={date} large={lead} />
       </Stack>
       {date.passed && !retired && (
         <Callout tone="caution" icon="clock" title={date.passed.label} message={date.passed.advice}>
@@ -60,6 +58,7 @@ export function DateCard({ notice, facts, date, main }: Props) {
       ))}
       <AsPrinted date={date} />
       <Check notice={notice} facts={facts} date={date} fact={fact} />
+      {venue.length > 0 && <Venue venue={venue} />}
       {!date.passed && !retired && !notice.sample && <Reminders notice={notice} fact={fact} />}
     </Card>
   );
@@ -81,7 +80,7 @@ function AsPrinted({ date }: { date: KeyDate }) {
           </Text>
         )}
       </Row>
-      <Crop crop={date.crop} page={date.page} />
+      <Crop crop={date.crop} page={date.page} smallPrint={date.computed} />
     </Stack>
   );
 }

@@ -1,18 +1,21 @@
 import type { Facts } from '@notice/core';
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useExplanation } from '../../hooks/useExplanation';
 import { useWords } from '../../hooks/useWords';
+import { arrange } from '../../utils/arrangement';
 import type { Notice } from '../../utils/records';
 import { spokenExplanation } from '../../utils/spoken';
 import { space } from '../../utils/tokens';
 import { ReplacementQuestions } from '../device/ReplacementQuestions';
-import { Button, Callout, Card, List, OfficialLink, ReadAloud, Row, Section, Stack, Text } from '../ui';
+import { Callout, Card, List, OfficialLink, ReadAloud, Section, Stack, Text } from '../ui';
 import { AddDate } from './AddDate';
 import { DateCard } from './DateCard';
-import { Details } from './Details';
+import { DetailList } from './DetailList';
 import { FindHelpButton } from './FindHelpButton';
+import { HardWords } from './HardWords';
+import { Heading } from './Heading';
 import { NoticeLinks } from './NoticeLinks';
+import { ReceiptEntry } from './ReceiptEntry';
 import { Steps } from './Steps';
 import { Warning } from './Warning';
 
@@ -24,41 +27,66 @@ interface Props {
 
 /** The explanation, in the order that a worried reader needs it. A screen reader and the voice follow the same order. */
 export function Explained({ notice, facts, englishSwitch }: Props) {
-  const { common, explanation: words } = useWords().words;
-  const navigation = useAppNavigation();
+  const {
+    core,
+    words: { common, device, explanation: words },
+  } = useWords();
   const explanation = useExplanation(facts);
-  const { warning, dateNote, attorneyReason } = explanation;
-  const [mainDate, ...otherDates] = explanation.keyDates;
-  const addDate = <AddDate noticeId={notice.id} facts={facts} />;
+  const { warning, dateNote, attorneyReason, receiptNumbers } = explanation;
+  const parts = arrange(explanation, notice.retiredDateIds);
+  const hasDates = parts.leadDates.length > 0 || !!dateNote;
+  const phrases = { ...words, retired: device.replace.retired, itemsNamed: core.explanation.notes.itemsNamed };
+  const addDate = <AddDate compact variant="quiet" noticeId={notice.id} facts={facts} />;
   const passages = [
     ...(notice.sample ? [words.sample] : []),
-    ...spokenExplanation(explanation, words),
+    ...spokenExplanation(explanation, notice.retiredDateIds, phrases),
     common.disclaimer,
   ];
 
   return (
     <>
-      <Stack gap="sm">
-        <Text variant="title">{explanation.title}</Text>
-        {!!explanation.sender && <Text color="muted">{explanation.sender}</Text>}
-        <Row wrap style={{ columnGap: space.xl, rowGap: 0 }}>
-          <ReadAloud passages={passages} variant="quiet" />
-          {englishSwitch}
-        </Row>
-      </Stack>
+      <Heading notice={notice} explanation={explanation} subject={parts.subject}>
+        <ReadAloud passages={passages} variant="quiet" />
+        {englishSwitch}
+      </Heading>
 
-      {warning && <Warning notice={notice} warning={warning} />}
+      {warning && <Warning notice={notice} facts={facts} warning={warning} />}
       <ReplacementQuestions noticeId={notice.id} />
 
-      {(mainDate || dateNote) && (
+      <Section title={words.meaning}>
+        <Text>{explanation.summary}</Text>
+        <DetailList details={parts.findings} />
+      </Section>
+
+      {hasDates && (
         <Section title={words.keyDate}>
-          {mainDate && <DateCard key={mainDate.id} main notice={notice} facts={facts} date={mainDate} />}
-          {!!dateNote && (
+          {parts.leadDates.map((date, index) => (
+            <DateCard
+              key={date.id}
+              lead
+              testID={index ? 'meeting-date' : 'key-date'}
+              notice={notice}
+              facts={facts}
+              date={date}
+              venue={parts.venueOf(date)}
+            />
+          ))}
+          {parts.leadDates.length > 0 ? (
+            <Stack gap="xs" style={{ marginBottom: -space.md }}>
+              {!!dateNote && (
+                <Text variant="small" color="muted">
+                  {dateNote}
+                </Text>
+              )}
+              {addDate}
+            </Stack>
+          ) : (
             <Card>
               <Text>{dateNote}</Text>
-              {addDate}
+              <AddDate compact variant="secondary" noticeId={notice.id} facts={facts} />
             </Card>
           )}
+          <DetailList details={parts.besideDates} />
         </Section>
       )}
 
@@ -68,31 +96,34 @@ export function Explained({ notice, facts, englishSwitch }: Props) {
         </Callout>
       )}
 
-      <Section title={words.meaning}>
-        <Text>{explanation.summary}</Text>
-      </Section>
       <Section title={words.why}>
         <Text>{explanation.whyItMatters}</Text>
+        <DetailList details={parts.reason} />
       </Section>
       <Section title={words.next}>
         <Steps steps={explanation.nextSteps} />
       </Section>
 
-      {otherDates.length > 0 && (
+      {parts.otherDates.length > 0 && (
         <Section title={words.otherDates}>
-          {otherDates.map((date) => (
-            <DateCard key={date.id} notice={notice} facts={facts} date={date} />
+          {parts.otherDates.map((date) => (
+            <DateCard key={date.id} testID="other-date" notice={notice} facts={facts} date={date} />
           ))}
         </Section>
       )}
-      {!dateNote && addDate}
 
-      <Details explanation={explanation} />
-
-      <Stack>
-        <Button icon="chat" label={words.ask} onPress={() => navigation.navigate('Chat', { noticeId: notice.id })} />
-        <NoticeLinks notice={notice} />
-      </Stack>
+      {parts.rest.length + receiptNumbers.length > 0 && (
+        <Section title={words.details}>
+          <DetailList details={parts.rest}>
+            {receiptNumbers.map((value) => (
+              <ReceiptEntry key={value} notice={notice} value={value} />
+            ))}
+          </DetailList>
+        </Section>
+      )}
+      <NoticeLinks notice={notice} />
+      {!hasDates && addDate}
+      <HardWords terms={explanation.terms} />
 
       <Section title={words.links}>
         <List>

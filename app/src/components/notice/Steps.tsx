@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { phoneNumbersIn } from '../../utils/printedNumbers';
 import { radius, space } from '../../utils/tokens';
+import { CallButton } from '../help/CallButton';
 import { Row, Stack, Text } from '../ui';
 
 export function Steps({ steps }: { steps: string[] }) {
@@ -14,7 +16,12 @@ export function Steps({ steps }: { steps: string[] }) {
               {index + 1}
             </Text>
           </View>
-          <Text style={styles.words}>{step}</Text>
+          <Stack gap="sm" style={styles.words}>
+            <Text>{step}</Text>
+            {phoneNumbersIn(step).map((phone) => (
+              <CallButton key={phone} phone={phone} />
+            ))}
+          </Stack>
         </Row>
       ))}
     </Stack>

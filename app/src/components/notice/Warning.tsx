@@ -1,8 +1,9 @@
-import type { Doubt, Explanation } from '@notice/core';
+import { ABOUT_A_MISSING_DATE, type Doubt, type Explanation, type Facts } from '@notice/core';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useWords } from '../../hooks/useWords';
 import type { Notice } from '../../utils/records';
 import { Button, Callout, Stack, Text } from '../ui';
+import { AddDate } from './AddDate';
 import { Crop } from './Crop';
 
 const CURED_BY_NEW_PAGES: Doubt['reason'][] = [
@@ -15,8 +16,14 @@ const CURED_BY_NEW_PAGES: Doubt['reason'][] = [
   'date-unreadable',
 ];
 
+interface Props {
+  notice: Notice;
+  facts: Facts;
+  warning: NonNullable<Explanation['warning']>;
+}
+
 /** What we are unsure of, why, and the way to put it right. */
-export function Warning({ notice, warning }: { notice: Notice; warning: NonNullable<Explanation['warning']> }) {
+export function Warning({ notice, facts, warning }: Props) {
   const { explanation } = useWords().words;
   const { navigate } = useAppNavigation();
   const params = { noticeId: notice.id };
@@ -27,10 +34,13 @@ export function Warning({ notice, warning }: { notice: Notice; warning: NonNulla
       {warning.reasons.map(({ text, crop, page }, index) => (
         <Stack key={index} gap="sm">
           <Text>{text}</Text>
-          <Crop crop={crop} page={page} />
+          <Crop smallPrint crop={crop} page={page} />
         </Stack>
       ))}
       <Stack gap="sm">
+        {reasons.some((reason) => ABOUT_A_MISSING_DATE.includes(reason)) && (
+          <AddDate noticeId={notice.id} facts={facts} />
+        )}
         {notice.pages.length > 0 && (
           <Button
             variant="secondary"

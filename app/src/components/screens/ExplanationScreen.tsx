@@ -1,12 +1,14 @@
 import { LANGUAGE_NAMES } from '@notice/core';
 import type { ReactNode } from 'react';
 import { useAppNavigation, useParams } from '../../hooks/useAppNavigation';
+import { useCramped } from '../../hooks/useCramped';
 import { useDeleteNotice } from '../../hooks/useDeleteNotice';
 import { useEnglishSwitch } from '../../hooks/useEnglishSwitch';
 import { useNotice } from '../../hooks/useNotice';
 import { useWords, WordingContext } from '../../hooks/useWords';
 import { Explained } from '../notice/Explained';
 import { MissingNotice } from '../notice/MissingNotice';
+import { NoticeActions } from '../notice/NoticeActions';
 import { NoticeLinks } from '../notice/NoticeLinks';
 import { Unexplained } from '../notice/Unexplained';
 import { Button, Callout, Disclaimer, Divider, Screen, Text } from '../ui';
@@ -36,14 +38,20 @@ function NoticePage({ englishSwitch }: { englishSwitch: ReactNode }) {
   const { noticeId } = useParams<'Explanation'>();
   const { notice, facts, status } = useNotice(noticeId);
   const deleteNotice = useDeleteNotice();
+  const cramped = useCramped();
   if (!notice) return <MissingNotice />;
+  // With large text, buttons that stay in view would leave no room to read.
+  const actions = <NoticeActions notice={notice} />;
 
   async function remove() {
     if (await deleteNotice(noticeId)) navigation.popTo('Home');
   }
 
   return (
-    <Screen title={facts ? undefined : status === 'failed' ? explanation.waiting.failed : explanation.waiting.title}>
+    <Screen
+      title={facts ? undefined : status === 'failed' ? explanation.waiting.failed : explanation.waiting.title}
+      footer={!cramped && actions}
+    >
       {notice.sample && <Callout message={explanation.sample} />}
       {status !== 'explained' && <Unexplained noticeId={noticeId} />}
       {facts ? (
@@ -54,6 +62,7 @@ function NoticePage({ englishSwitch }: { englishSwitch: ReactNode }) {
           <NoticeLinks notice={notice} />
         </>
       )}
+      {cramped && actions}
       <Divider />
       <Button compact variant="danger" icon="delete" label={explanation.delete} onPress={() => void remove()} />
       <Disclaimer />

@@ -45,16 +45,7 @@ export function HomeScreen() {
         </Stack>
       </Stack>
 
-      {upcoming.length > 0 && (
-        <Section title={home.upcoming}>
-          <List>
-            {upcoming.map(({ notice, date }) => (
-              <DateRow key={`${notice.id} ${date.id}`} notice={notice} date={date} />
-            ))}
-          </List>
-        </Section>
-      )}
-
+      {/* Above the lists, which would push Rights out of sight when it is needed at once. */}
       <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
         <Tile
           icon="rights"
@@ -71,6 +62,16 @@ export function HomeScreen() {
           onPress={() => navigate('Attorneys')}
         />
       </Row>
+
+      {upcoming.length > 0 && (
+        <Section title={home.upcoming}>
+          <List>
+            {upcoming.map(({ notice, date }) => (
+              <DateRow key={`${notice.id} ${date.id}`} notice={notice} date={date} />
+            ))}
+          </List>
+        </Section>
+      )}
 
       {notices.length > 0 ? (
         <Section title={home.recent}>

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { Form, useField } from 'react-final-form';
 import { FlatList } from 'react-native';
 import { useNotices } from '../../hooks/useNotices';
-import { useNoticeSearch } from '../../hooks/useNoticeSearch';
+import { useNoticeSearch, useStatusesInUse } from '../../hooks/useNoticeSearch';
 import { useWords } from '../../hooks/useWords';
-import type { NoticeStatus } from '../../utils/records';
+import type { ShownStatus } from '../../utils/shownStatus';
 import { space } from '../../utils/tokens';
 import { DeletableNotice } from '../device/DeletableNotice';
 import { NoNotices } from '../device/NoNotices';
 import { Choice, EmptyState, Screen, Stack, Text, TextField } from '../ui';
 
-const STATUSES: NoticeStatus[] = ['explained', 'pending', 'processing', 'failed'];
+const STATUSES: ShownStatus[] = ['explained', 'unsure', 'pending', 'processing', 'failed'];
 
 export function NoticesScreen() {
   const { notices: words } = useWords().words.device;
@@ -30,11 +30,15 @@ export function NoticesScreen() {
 
 function SearchableNotices() {
   const { device, explanation } = useWords().words;
-  const [status, setStatus] = useState<NoticeStatus>();
+  const [status, setStatus] = useState<ShownStatus>();
   const notices = useNoticeSearch(useField<string>('query').input.value, status);
+  const inUse = useStatusesInUse();
   const options = [
     { value: undefined, label: device.notices.all },
-    ...STATUSES.map((value) => ({ value, label: device.status[value] })),
+    ...STATUSES.filter((value) => inUse.has(value) || value === status).map((value) => ({
+      value,
+      label: device.status[value],
+    })),
   ];
 
   return (

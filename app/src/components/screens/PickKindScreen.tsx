@@ -30,10 +30,12 @@ function Kinds() {
         {sender}
       </Text>
       <List>
-        {kinds.map(({ id, title }) => (
+        {kinds.map(({ id, plain, official }) => (
           <ListRow
             key={id}
-            title={title}
+            title={plain}
+            subtitle={official}
+            bold
             trailing={id === current ? <Icon name="done" color="action" /> : undefined}
             onPress={() => void choose(id)}
           />

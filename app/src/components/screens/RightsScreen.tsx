@@ -25,6 +25,10 @@ export function RightsScreen() {
       footer={<Button icon="card" label={help.card.title} onPress={() => navigation.navigate('RightsCard')} />}
     >
       {urgent && <GuideSection urgent section={urgent} />}
+      <List>
+        <ListRow icon="family" title={help.plan.title} onPress={() => navigation.navigate('FamilyPlan')} />
+        <ListRow icon="attorney" title={common.findHelp} onPress={() => navigation.navigate('Attorneys')} />
+      </List>
       <Section title={help.rights.more}>
         <Row wrap>
           {others.map(({ id, title }) => (
@@ -37,10 +41,6 @@ export function RightsScreen() {
           <GuideSection section={section} />
         </View>
       ))}
-      <List>
-        <ListRow icon="family" title={help.plan.title} onPress={() => navigation.navigate('FamilyPlan')} />
-        <ListRow icon="attorney" title={common.findHelp} onPress={() => navigation.navigate('Attorneys')} />
-      </List>
       <Text variant="small" color="muted">
         {fill(core.rights.checked, { date: formatDay(writtenOn, core, { weekday: false }) })}
       </Text>

@@ -6,6 +6,9 @@ import { FieldError } from './FieldError';
 import { Row, Stack } from './Layout';
 import { TextField } from './TextField';
 
+/** A letter may give the month only as a number. Chinese names have it already. */
+const numbered = (name: string, number: number) => (/\d/.test(name) ? name : `${name} (${number})`);
+
 /**
  * A required day, held in the form as a TypedDay. The month is picked by its name, because US letters put the month
  * first and most of our readers put the day first.
@@ -24,7 +27,10 @@ export function DateField({ name }: { name: string }) {
       <Choice
         grid
         label={date.month}
-        options={core.calendar.months.map((label, index) => ({ value: index + 1, label }))}
+        options={core.calendar.months.map((monthName, index) => ({
+          value: index + 1,
+          label: numbered(monthName, index + 1),
+        }))}
         value={month.value}
         onChange={month.onChange}
       />

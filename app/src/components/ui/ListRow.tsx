@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Omit<TouchableProps, 'onPress' | 'children'> {
   title: string;
   subtitle?: string;
+  /** Whether the title is bold. Unless told, it is when lines follow it. */
+  bold?: boolean;
   icon?: IconName;
   /** Stands in place of the icon. */
   leading?: ReactNode;
@@ -20,13 +22,13 @@ interface Props extends Omit<TouchableProps, 'onPress' | 'children'> {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, leading, trailing, children, onPress, ...rest }: Props) {
+export function ListRow({ title, subtitle, bold, icon, leading, trailing, children, onPress, ...rest }: Props) {
   const cramped = useCramped();
   const content = (
     <>
       {!cramped && (leading ?? (icon && <Icon name={icon} color="action" />))}
       <View style={styles.words}>
-        <Text bold={!!subtitle || !!children}>{title}</Text>
+        <Text bold={bold ?? (!!subtitle || !!children)}>{title}</Text>
         {!!subtitle && (
           <Text variant="small" color="muted">
             {subtitle}

@@ -4,6 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation, useGoBack } from '../../hooks/useAppNavigation';
+import { useCramped } from '../../hooks/useCramped';
 import { useFocusOnArrival } from '../../hooks/useFocusOnArrival';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
@@ -85,7 +86,10 @@ export function BackButton({ onPress }: { onPress?(): void }) {
 function LanguageButton() {
   const navigation = useAppNavigation();
   const { language, words } = useWords();
+  const cramped = useCramped();
+  const open = { testID: 'language-button', onPress: () => navigation.navigate('Language') };
   if (useRoute().name === 'Language') return null;
+  if (cramped) return <IconButton icon="language" label={words.common.language} {...open} />;
   return (
     <Button
       compact
@@ -93,8 +97,7 @@ function LanguageButton() {
       icon="language"
       label={LANGUAGE_NAMES[language]}
       accessibilityHint={words.common.language}
-      testID="language-button"
-      onPress={() => navigation.navigate('Language')}
+      {...open}
       style={styles.language}
     />
   );

@@ -1,9 +1,11 @@
-import { isolateLeftToRight, isRightToLeft, type Language } from '@notice/core';
+import { isRightToLeft, type Language } from '@notice/core';
 import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
 import { useTextStyle } from '../../hooks/useTextStyle';
 import { useTheme } from '../../hooks/useTheme';
 import { useWords } from '../../hooks/useWords';
+import { splitAtNumbers } from '../../utils/printedNumbers';
 import type { ColorName, TextVariant } from '../../utils/tokens';
+import { WholeNumber } from './WholeNumber';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,8 +20,11 @@ interface Props extends TextProps {
 
 const LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 const RAMPS = { date: 'title1', title: 'title1', heading: 'title3', body: 'body', small: 'callout' } as const;
-/** After Arabic letters, groups of digits would be shown last to first. */
-const PHONE_NUMBER = /\b\d+(?:-\d+){2,}/g;
+
+const withWholeNumbers = (text: string, rightToLeft: boolean) =>
+  splitAtNumbers(text).map((piece, index) =>
+    index % 2 ? <WholeNumber key={index} value={piece} rightToLeft={rightToLeft} /> : piece,
+  );
 
 export function Text({
   variant = 'body',
@@ -50,7 +55,8 @@ export function Text({
       style={[font, look, { flexShrink: 1, maxWidth: '100%' }, style]}
       {...rest}
     >
-      {dir === 'rtl' && typeof children === 'string' ? children.replace(PHONE_NUMBER, isolateLeftToRight) : children}
+      {/* Text that can be copied gets no unseen characters. */}
+      {typeof children === 'string' && !rest.selectable ? withWholeNumbers(children, dir === 'rtl') : children}
     </NativeText>
   );
 }

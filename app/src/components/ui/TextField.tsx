@@ -1,5 +1,5 @@
 import { removeSecrets } from '@notice/core';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useField } from 'react-final-form';
 import { StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
 import { useTextStyle } from '../../hooks/useTextStyle';
@@ -9,7 +9,7 @@ import { radius, size, space } from '../../utils/tokens';
 import { Callout } from './Callout';
 import { FieldError } from './FieldError';
 import { describePurpose, type FieldPurpose } from './fieldPurposes';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 interface Props {
@@ -23,11 +23,13 @@ interface Props {
   /** The keyboard's Enter key. */
   onSubmit?: () => void;
   autoFocus?: boolean;
+  /** A button beside the box. */
+  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The app's only text input. The form never holds a secret typed into free text, so nothing can save or send one. */
-export function TextField({ name, purpose, label, hint, validate, onSubmit, autoFocus, style }: Props) {
+export function TextField({ name, purpose, label, hint, validate, onSubmit, autoFocus, trailing, style }: Props) {
   const { colors } = useTheme();
   const { words, direction } = useWords();
   const font = useTextStyle('body');
@@ -52,31 +54,34 @@ export function TextField({ name, purpose, label, hint, validate, onSubmit, auto
           {note}
         </Text>
       )}
-      <TextInput
-        autoComplete="off"
-        {...inputProps}
-        {...(latin ? { dir: 'ltr' } : {})}
-        aria-label={label}
-        aria-invalid={!!error}
-        accessibilityHint={note}
-        autoFocus={autoFocus}
-        value={withSecret?.kept === input.value ? withSecret.typed : input.value}
-        onChangeText={change}
-        onFocus={() => input.onFocus()}
-        onBlur={() => {
-          setWithSecret(withSecret && { typed: withSecret.kept, kept: withSecret.kept });
-          input.onBlur();
-        }}
-        onSubmitEditing={onSubmit}
-        submitBehavior={onSubmit && 'submit'}
-        style={[
-          styles.input,
-          font,
-          { color: colors.text, backgroundColor: colors.card, borderColor: error ? colors.danger : colors.border },
-          { textAlign: !latin && direction === 'rtl' ? 'right' : 'left' },
-          purpose === 'note' && styles.tall,
-        ]}
-      />
+      <Row style={{ alignItems: 'flex-end' }}>
+        <TextInput
+          autoComplete="off"
+          {...inputProps}
+          {...(latin ? { dir: 'ltr' } : {})}
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={note}
+          autoFocus={autoFocus}
+          value={withSecret?.kept === input.value ? withSecret.typed : input.value}
+          onChangeText={change}
+          onFocus={() => input.onFocus()}
+          onBlur={() => {
+            setWithSecret(withSecret && { typed: withSecret.kept, kept: withSecret.kept });
+            input.onBlur();
+          }}
+          onSubmitEditing={onSubmit}
+          submitBehavior={onSubmit && 'submit'}
+          style={[
+            styles.input,
+            font,
+            { color: colors.text, backgroundColor: colors.card, borderColor: error ? colors.danger : colors.border },
+            { textAlign: !latin && direction === 'rtl' ? 'right' : 'left' },
+            purpose === 'note' && styles.tall,
+          ]}
+        />
+        {trailing}
+      </Row>
       {typeof error === 'string' && <FieldError message={error} />}
       {withSecret && (
         <Stack aria-live="polite">
@@ -88,6 +93,6 @@ export function TextField({ name, purpose, label, hint, validate, onSubmit, auto
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: size.button, padding: space.md, borderWidth: 1.5, borderRadius: radius.md },
+  input: { flex: 1, minWidth: 0, minHeight: size.button, padding: space.md, borderWidth: 1.5, borderRadius: radius.md },
   tall: { minHeight: 2 * size.button, textAlignVertical: 'top' },
 });

@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 /** Long enough for a slow reader. */
 const SHOWN_MS = 6000;
+const ABOVE_A_FOOTER = size.button + space.xxl;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
@@ -25,7 +26,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" style={[styles.area, { bottom: insets.bottom + space.xl }]}>
+      <View role="status" style={[styles.area, { bottom: insets.bottom + ABOVE_A_FOOTER }]}>
         {toast && (
           <View style={[styles.toast, { backgroundColor: colors.text }]}>
             <Text color="page">{toast.message}</Text>

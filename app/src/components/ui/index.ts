@@ -8,6 +8,7 @@ export { Disclaimer } from './Disclaimer';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { Icon, IconBadge } from './Icon';
+export { IconLine } from './IconLine';
 export type { IconName } from './icons';
 export { Card, Divider, List, Row, Section, Stack } from './Layout';
 export { LetterArt } from './LetterArt';

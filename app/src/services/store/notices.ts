@@ -64,6 +64,9 @@ export const editFacts = (id: string, edited: Facts) =>
     ...(notice.status === 'failed' && { status: 'explained', problem: undefined }),
   }));
 
+export const setPerson = (id: string, typed: string) =>
+  changeRecord('notices', id, () => ({ person: typed.trim() || undefined }));
+
 type DateList = keyof Pick<Notice, 'confirmedDateIds' | 'retiredDateIds'>;
 
 export const markDate = (id: string, list: DateList, dateId: string, marked: boolean) =>
