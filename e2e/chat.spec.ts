@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { button, heading } from './support/letters';
 import { copyOf, hearingOn, importCopy } from './support/saved-notices';
 import { expect, test } from './support/test';
 
@@ -19,4 +21,37 @@ test('questions are answered, wait while offline, and leave their secrets on the
   await expect(page.getByTestId('reply').last()).toContainText('We removed it from your message.');
   await expect(page.getByText('Sample-Only-7')).toHaveCount(0);
   expect(sent).toEqual(['Which date matters?', 'my password is •••']);
+});
+
+test('Acceptance check 8: the 21st free question is blocked, on a device that did not count the first 20 too', async ({
+  page,
+  newDevice,
+}) => {
+  const copy = copyOf([{ id: randomUUID(), facts: hearingOn('2099-06-01'), pages: [] }]);
+  async function openChat(device) {
+    await importCopy(device, copy);
+    await device.goto('/');
+    await device.getByTestId('notice-row').click();
+    await button(device, 'Ask a question').click();
+  }
+  async function ask(device) {
+    await device.getByRole('textbox', { name: 'Your question' }).fill('When is my hearing?');
+    await button(device, 'Send').click();
+  }
+
+  await openChat(page);
+  for (let asked = 1; asked <= 20; asked++) {
+    await ask(page);
+    await expect(page.getByTestId('reply')).toHaveCount(asked);
+  }
+  await expect(page.getByText('No more free questions today')).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await button(page, 'See Plus').click();
+  await expect(heading(page, 'Plus')).toBeVisible();
+
+  const other = await newDevice();
+  await openChat(other);
+  await ask(other);
+  await expect(other.getByText('No more free questions today').last()).toBeVisible();
+  await expect(other.getByTestId('reply')).toHaveCount(0);
 });

@@ -16,11 +16,11 @@ export const hearingOn = (date: string): Facts => ({
   dates: [{ id: 'hearing', role: 'hearing', date, time: '13:00', printed: date }],
 });
 
-export function copyOf(letters: { facts: Facts; pages: Uint8Array[] }[]): Buffer {
+export function copyOf(letters: { id?: string; facts: Facts; pages: Uint8Array[] }[]): Buffer {
   const files: Record<string, Uint8Array> = {};
   const checksums: Record<string, string> = {};
-  const notices = letters.map(({ facts, pages }, index) => {
-    const id = `letter-${index}`;
+  const notices = letters.map((letter, index) => {
+    const { id = `letter-${index}`, facts, pages } = letter;
     pages.forEach((bytes, position) => {
       const path = `pages/${id}/${position + 1}.jpg`;
       files[path] = bytes;
