@@ -133,7 +133,7 @@ test("the sample letter is really read, is marked, and stays out of the user's d
   const { words, core } = await openHome(page);
   await button(page, words.home.trySample).click();
 
-  await expect(heading(page, titleOf(core, 'uscis-biometrics'))).toBeVisible();
+  await expect(heading(page.getByTestId('letter-heading'), titleOf(core, 'uscis-biometrics'))).toBeVisible();
   await expect(page.getByText(words.explanation.sample)).toBeVisible();
   await expect(page.getByTestId('key-date')).toContainText('Wednesday, January 27, 2027');
   await expect(page.getByTestId('uncertainty')).toHaveCount(0);
