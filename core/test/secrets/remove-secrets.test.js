@@ -35,6 +35,27 @@ invoice id «IVSCA00000123456»
 my social is «123456789»
 use «4111 1111 1111 1111» to pay
 cvv «123»
+the password I use at work is «butterfly»
+password for the immigration website: «butterfly»
+I think my password might be «butterfly»
+my password is still «butterfly»
+here is my password, «butterfly»
+I changed my password to «butterfly»
+my pass is «butterfly»
+user ana pass «butterfly»
+password-«butterfly»
+my password is «password»
+my password is «code-monkey»
+my password is «A12345678»
+code ••• and my password is «butterfly»
+ssn«123-45-6789»
+«4111  1111  1111  1111»
+the code is «4,8,2,9,1,3»
+«G-482913»
+«https://example.com/reset?token=abcdef»
+la contraseña de mi esposo es «mariposa»
+a senha do meu marido é «saudade»
+mot de passe de mon mari : «soleil»
 mi contrasena es «mariposa»
 la clave de mi cuenta «Luna_2020»
 modpas mwen se «bonjou»
@@ -89,6 +110,13 @@ Did I pass the N-400 test on June 1, 2027?
 My humanitarian parole ends 2027-04-24
 The hearing is at 8:30am in room 1234, 26 Federal Plaza
 H-1B or EB-2
+I have no password and my hearing is Tuesday
+my password expired my phone is 305 555 0142
+my password is locked since 12/03
+the bus pass is expensive
+the fine is 998000 dollars
+olvidé la contraseña de la aplicación
+la orden en mi contra es definitiva
 write to ana1985@example.com please
 https://egov.uscis.gov/casestatus
 olvidé mi contraseña, ¿qué hago?
@@ -122,6 +150,22 @@ describe('removeSecrets', () => {
   test.each(HARMLESS)('leaves %s as typed', (line) => {
     expect(removeSecrets(line)).toEqual({ text: line, found: false });
   });
+
+  test.each([
+    ['on the next line', 'password:\nbutterfly', 'butterfly'],
+    ['after a word that describes it', 'мой пароль от сайта солнышко', 'солнышко'],
+    ['after a year', 'born 1985 123-45-6789', '6789'],
+    ['after an amount', 'pay 500 4111111111111111', '1111'],
+  ])('a secret %s is removed', (_, typed, secret) => expect(removeSecrets(typed).text).not.toContain(secret));
+
+  // A pattern that backtracks would hang here, and the test would time out.
+  test.each(['1', '1 ', '1-', '1,', 'a', 'a.', 'a@', 'a1', '!', '?a', '"', 'password is ', 'passwrd ', '密码'])(
+    'a long paste of "%s" does not hide the secret after it',
+    (piece) => {
+      const typed = `${piece.repeat(20_000 / piece.length)}\nmy password is butterfly`;
+      expect(removeSecrets(typed).text.slice(-20)).not.toContain('butterfly');
+    },
+  );
 
   test('a code is removed in any digits, on either side of a cue in any language', () => {
     const cues = fc.constantFrom(

@@ -1,9 +1,9 @@
 import words from '../../../data/secrets.json';
 import { foldTyped } from '../../utils/fold';
 import { occursWithSlips } from '../../utils/near-match';
-import { type Token, tokenize } from './tokens';
+import { POINTS_AT, type Token, tokenize } from './tokens';
 
-const CUE_KINDS = ['password', 'code', 'cardCheck', 'socialSecurity', 'card', 'harmless'] as const;
+const CUE_KINDS = ['password', 'shortPassword', 'code', 'cardCheck', 'socialSecurity', 'card', 'harmless'] as const;
 export type CueKind = (typeof CUE_KINDS)[number];
 
 /** Words that name a secret, or (`harmless`) name some other number. `from` and `to` index the tokens, inclusive. */
@@ -21,12 +21,18 @@ const tokensOf = (phrase: string) => tokenize(phrase, () => false).map((token) =
 const wordSet = (lists: Record<string, string[]>) => new Set(inAllLanguages(lists).flatMap(tokensOf));
 
 export const IS = wordSet(words.is);
+/** These languages put the verb last, after the password. */
+export const IS_AT_THE_END = wordSet({ hi: words.is.hi, pa: words.is.pa, fa: words.is.fa });
 export const FILLER = wordSet(words.filler);
 /** Words that follow "my password is" without being one. */
 export const ORDINARY = wordSet(words.ordinary);
 /** Words such as "forgot", which show that a password is being talked about and not given. */
 export const MISHAP = wordSet(words.mishap);
+export const CHANGED = wordSet(words.changed);
+export const PREPOSITION = wordSet(words.preposition);
+export const CONJUNCTION = wordSet(words.conjunction);
 export const DIGIT_NAMES = wordSet(words.digits);
+export const CURRENCY = wordSet(words.currency);
 
 const CUES = new Map(
   CUE_KINDS.flatMap((kind) => inAllLanguages(words[kind]).map((cue) => [tokensOf(cue).join(' '), kind] as const)),
@@ -73,13 +79,20 @@ function cueAt(tokens: Token[], from: number): Cue | undefined {
   return extra < 0 ? undefined : { kind: 'password', from, to: from + extra };
 }
 
+/** "Pass" means a password when a value is announced, or just after a username. Elsewhere only a code can follow it. */
+function kindOfShortForm(tokens: Token[], { from, to }: Cue, earlier: Cue | undefined): CueKind {
+  const { text = '', gap = '' } = tokens[to + 1] ?? {};
+  const followsName = earlier?.kind === 'code' && from - earlier.to <= 3;
+  return followsName || IS.has(text) || POINTS_AT.test(gap) ? 'password' : 'code';
+}
+
 /** The longest cue wins, so "zip code" hides "code". */
 export function findCues(tokens: Token[]): Cue[] {
   const cues: Cue[] = [];
   for (let index = 0; index < tokens.length; index++) {
     const cue = cueAt(tokens, index);
     if (!cue) continue;
-    cues.push(cue);
+    cues.push(cue.kind === 'shortPassword' ? { ...cue, kind: kindOfShortForm(tokens, cue, cues.at(-1)) } : cue);
     index = cue.to;
   }
   return cues;

@@ -13,7 +13,7 @@ export function removeSecrets(text: string): { text: string; found: boolean } {
   const tokens = tokenize(text, isCue);
   const cues = findCues(tokens);
   const secret = new Set([...cuedValues(tokens, cues), ...pairedValues(tokens, cues)]);
-  tokens.forEach((token, index) => hasSecretShape(token) && secret.add(index));
+  tokens.forEach((token, index) => hasSecretShape(token, tokens[index + 1]) && secret.add(index));
 
   const pieces = tokens.map(({ gap, raw }, index) => {
     if (!secret.has(index)) return gap + raw;

@@ -1,3 +1,4 @@
+import { CURRENCY } from './cues';
 import type { Token } from './tokens';
 
 const LONGEST_SECRET = 128;
@@ -20,6 +21,7 @@ const EVERYDAY_NUMBER = new RegExp(
   `^(?:${[
     '(?:\\+?1[ .-]?)?\\(?\\d{3}\\)?[ .-]?\\d{3}[ .-]?\\d{4}|\\+[\\d ().-]+', // Phones.
     '[0-3]?\\d[ ./-][0-3]?\\d[ ./-]\\d{2,4}|\\d{4}[./-]\\d{1,2}[./-]\\d{1,2}|(?:\\d{1,2}[ /])?(?:19|20)\\d\\d', // Dates.
+    '[0-3]?\\d/[0-3]?\\d',
     `\\d{0,2}-?${MONTH}-?\\d{1,2}(?:st|nd|rd|th)?|\\d{1,2}-?${MONTH}-?\\d{2,4}|${MONTH}-?20[23]\\d`,
     '\\d{2,3}[ -]?\\d{3}[ -]?\\d{3}', // A-numbers without their letter.
     '\\d{1,3}(?:\\.\\d\\d)?-?[a-z]{2,9}!?|[\\d.]+(?:\\$|usd)', // 10th, 30days, 8.30am, 500$.
@@ -33,12 +35,12 @@ export const isEverydayNumber = ({ text }: Token) => EVERYDAY_NUMBER.test(text);
 /** How many digits the token holds, or 0 when it is not a number. */
 export function digitCount({ text }: Token): number {
   if (/^[〇零一二三四五六七八九幺]+$/.test(text)) return text.length;
-  return /^[#(+]?\d[\d ()./-]*!?$/.test(text) ? text.replace(/\D/g, '').length : 0;
+  return /^[#(+]?\d[\d (),./-]*!?$/.test(text) ? text.replace(/\D/g, '').length : 0;
 }
 
 /** Not a word of any language: it has digits, symbols, or capitals in its middle. */
 export const isCodeLike = ({ raw, text }: Token) =>
-  text.length >= 4 && (/[\d@#$%^&*_+~]|!./.test(text.replace(/!+$/, '')) || /\p{Ll}{2}\p{Lu}\p{Ll}/u.test(raw));
+  text.length >= 4 && (/[\d@#$%^&*_+~]|!./.test(text.replace(/!{1,9}$/, '')) || /\p{Ll}{2}\p{Lu}\p{Ll}/u.test(raw));
 
 function passesLuhn(digits: string): boolean {
   const weighted = [...digits].reverse().map((digit, place) => Number(digit) * (place % 2 ? 2 : 1));
@@ -46,14 +48,18 @@ function passesLuhn(digits: string): boolean {
 }
 
 function isCardNumber(token: Token): boolean {
-  if (/^\d{4}([ .-]?)\d{4}\1\d{4}\1\d{4}(?!\d)|^3\d{3}[ -]\d{6}[ -]\d{5}/.test(token.text)) return true;
+  // Not only at the start: a number typed just before is part of the same token.
+  if (/(?<!\d)\d{4}([.-]| {0,2})\d{4}\1\d{4}\1\d{4}(?!\d)|^3\d{3}[ -]\d{6}[ -]\d{5}/.test(token.text)) return true;
   const count = digitCount(token);
   return count >= 13 && count <= 19 && /^[3-6]/.test(token.text) && passesLuhn(token.text.replace(/\D/g, ''));
 }
 
-const isSocialSecurityNumber = ({ text }: Token) => /^#?\d{3}[ .-]\d{2}[ .-]\d{4}(?!\d)/.test(text);
-/** No other number in an immigration case has six digits. */
-const isOneTimeCode = ({ text }: Token) => /^\d{3}[ -]?\d{3}$/.test(text);
+const isSocialSecurityNumber = ({ text }: Token) =>
+  /(?:^#?\d{3}[ .-]\d{2}[ .-]|(?<!\d)\d{3}-\d{2}-)\d{4}(?!\d)/.test(text);
+/** Apart from a sum of money, no other number in an immigration case has six digits. */
+const isOneTimeCode = ({ text }: Token, next: Token | undefined) =>
+  /^(?:g-)?\d{3}[ -]?\d{3}$/.test(text) && !(next && CURRENCY.has(next.text) && !next.gap.trim());
+const isSignInLink = ({ text }: Token) => /[?&]\w{0,30}(?:password|pwd|token|code|otp)=./.test(text);
 const isInvoiceId = ({ text }: Token) => /^ivsca\d{6,}/.test(text);
 const isGroupedCode = ({ text }: Token) =>
   /^[a-z\d]{3,6}(?:-[a-z\d]{3,6}){2,5}$/.test(text) && /[a-z]\d|\d[a-z]/.test(text);
@@ -69,10 +75,11 @@ function isPasswordShaped({ raw, text }: Token): boolean {
   return hasBothCases || hasSymbol || /^[a-z]{4,}\d{3,}$|\d[a-z]+\d+[a-z]/.test(text);
 }
 
-/** A secret by its shape alone, whatever the words around it. */
-export const hasSecretShape = (token: Token) =>
+/** A secret by its shape, with no word to name it. */
+export const hasSecretShape = (token: Token, next: Token | undefined) =>
   isSocialSecurityNumber(token) ||
   isCardNumber(token) ||
-  isOneTimeCode(token) ||
+  isOneTimeCode(token, next) ||
+  isSignInLink(token) ||
   isInvoiceId(token) ||
   (!isCaseReference(token) && !isEverydayNumber(token) && (isGroupedCode(token) || isPasswordShaped(token)));

@@ -55,12 +55,15 @@ export function cuedValues(tokens: Token[], cues: Cue[]): number[] {
   const cueKinds = new Map<number, CueKind>();
   for (const { kind, from, to } of cues) for (let index = from; index <= to; index++) cueKinds.set(index, kind);
 
+  // A cue word that names no value of its own is part of the password: "my password is code-monkey".
+  const namesValue = (index: number) => cueKinds.has(index) && (tokens[index + 1]?.gap ?? '-') !== '-';
+
   return cues.flatMap((cue) => {
     if (cue.kind === 'harmless') return [];
-    const words = cue.kind === 'password' ? plainPassword(tokens, cue).filter((index) => !cueKinds.has(index)) : [];
+    const words = cue.kind === 'password' ? plainPassword(tokens, cue).filter((index) => !namesValue(index)) : [];
     const value = nearestValue(tokens, cue, 1, cueKinds) ?? nearestValue(tokens, cue, -1, cueKinds);
     if (value === undefined) return [...spelledCode(tokens, cue), ...words];
-    if (tokens[value]?.raw === SECRET_MARK) return [];
+    if (tokens[value]?.raw === SECRET_MARK) return words;
     const groups = runFrom(tokens, value, LONGEST_PHRASE, isCodeGroup);
     const rest = cue.kind === 'password' ? runFrom(tokens, value + 1, REACH, isJoinedOn) : [];
     return [...words, value, ...groups, ...rest];
