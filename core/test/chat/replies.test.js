@@ -68,6 +68,41 @@ describe('the reply fits the letter', () => {
     expect(reply(hearing({ doubts: [{ reason: 'kind-unsure' }] }))).not.toContain(words.chat.order.notOne);
   });
 
+  test.each([
+    ['court-removal-order', 'appeal'],
+    ['court-voluntary-departure', 'depart'],
+  ])('on a %s, more time to %s is a matter for a lawyer today', (kind, purpose) => {
+    const { text } = ask('Can I get more time?', letter(kind, { dates: [dated('deadline', { purpose })] }));
+    expect(text).toContain(words.explanation.steps.lawyerToday);
+    expect(text).not.toContain(words.chat.reschedule.court);
+  });
+
+  test.each(['arrive', 'late', 'reschedule'])('an approval is not treated as an appointment: %s', (topic) => {
+    const { text } = composeReply(topic, {
+      ...reader,
+      facts: letter('uscis-approval', { pageCount: 1 }),
+      question: '',
+    });
+    const { expect: visit, miss, reschedule } = words.chat;
+    for (const sentence of [visit.arrive, miss.late, reschedule.stands]) expect(text).not.toContain(sentence);
+  });
+
+  test.each([
+    ['Can I work?', 'asylum-approval', 'work'],
+    ['Can I travel abroad?', 'court-voluntary-departure', 'travel'],
+  ])('"%s" on a %s is answered by the letter itself', (question, kind, general) => {
+    const { text } = ask(question, letter(kind));
+    expect(text).toContain(words.kinds[kind].summary);
+    expect(text).not.toContain(words.chat[general]);
+  });
+
+  test('nobody is told to obey a suspected scam or to ask its sender', () => {
+    for (const topic of TOPICS) {
+      const { text } = composeReply(topic, { ...reader, facts: letter('suspected-scam'), question: '' });
+      expect(text, topic).not.toMatch(/office that sent|must follow|do not ignore|arrive early|by the deadline/i);
+    }
+  });
+
   test('a misspelt official term is explained', () => {
     expect(ask('what does respondant mean').text).toContain(words.glossary.respondent);
   });
@@ -108,6 +143,11 @@ describe('text from the letter', () => {
       expect(text).toContain(words.chat.scamWarning);
     }
   });
+});
+
+test('facts far longer than any letter are cut short', () => {
+  const bring = Array(9000).fill({ ...quote('A passport'), ids: [] });
+  expect(ask('What should I bring?', hearing({ bring })).text.match(/A passport/g)).toHaveLength(25);
 });
 
 test('a pasted secret gets the credentials reply and never comes back', () => {

@@ -9,6 +9,7 @@ import { topicOf } from './match';
 import { AROUND } from './replies/around';
 import { ATTENDING } from './replies/attending';
 import { DECLINING } from './replies/declining';
+import { exceptionFor } from './replies/exceptions';
 import { LETTER_ITSELF } from './replies/letter-itself';
 import { kindOfTopic, type Topic } from './topics';
 
@@ -33,7 +34,7 @@ function warningsOf({ facts, explanation, say }: Letter) {
 
 export function composeReply(topic: Topic, asked: Asked, options = { mayQuote: true }): Reply {
   const letter = letterOf(asked, options);
-  const { parts, links, kind = kindOfTopic(topic) } = REPLIES[topic](letter);
+  const { parts, links, kind = kindOfTopic(topic) } = exceptionFor(topic, letter) ?? REPLIES[topic](letter);
   return {
     kind,
     text: unique([...parts, ...warningsOf(letter)].filter(Boolean)).join('\n\n'),

@@ -55,11 +55,23 @@ const OFFICES: Record<Agency, Office> = {
 const LEADS_TO_COURT: Facts['kind'][] = ['notice-to-appear', 'asylum-referral'];
 
 const ZONE = /^[a-z .]{1,30}$/i;
+const MOST = { dates: 1000, items: 25, lines: 300, lineLength: 600 };
+
+/** The client sends the facts back, and could send more than any letter holds. */
+const withinBounds = (facts: Facts): Facts => ({
+  ...facts,
+  dates: facts.dates
+    .slice(0, MOST.dates)
+    .map((date) => ({ ...date, zone: ZONE.test(date.zone ?? '') ? date.zone : undefined })),
+  bring: facts.bring.slice(0, MOST.items),
+  evidence: facts.evidence.slice(0, MOST.items),
+  lines: facts.lines.slice(0, MOST.lines).filter(({ text }) => text.length <= MOST.lineLength),
+});
 
 /** All that a reply may draw on. Text from the letter reaches a reply only through `quoted` and `quote`. */
-export function letterOf({ question, facts, words, ...reader }: Asked, { mayQuote }: { mayQuote: boolean }) {
-  const dates = facts.dates.map((date) => ({ ...date, zone: ZONE.test(date.zone ?? '') ? date.zone : undefined }));
-  const explanation = compose({ ...facts, dates }, words, reader);
+export function letterOf({ question, facts: sent, words, ...reader }: Asked, { mayQuote }: { mayQuote: boolean }) {
+  const facts = withinBounds(sent);
+  const explanation = compose(facts, words, reader);
 
   function quoted(text: string | undefined) {
     // A suspected scam's addresses, amounts and demands are never repeated.

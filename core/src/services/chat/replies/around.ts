@@ -34,7 +34,10 @@ export const AROUND = {
   travel: ({ say }) => ({ parts: [say.travel], links: ['pro-bono'] }),
   appeal: (letter) => ({ parts: [letter.say.appeal, ...keyDate(letter)], links: ['pro-bono'] }),
   fear: ({ say }) => ({ parts: [say.fear, say.legalHelp], links: ['pro-bono'] }),
-  worried: ({ say, explanation }) => ({ parts: [say.worried, ...explanation.nextSteps], links: ['pro-bono'] }),
+  worried: (letter) => ({
+    parts: [letter.say.worried, ...keyDate(letter), ...letter.explanation.nextSteps],
+    links: ['pro-bono'],
+  }),
   app: ({ say }) => ({ parts: [say.app] }),
   hello: (letter) => ({ parts: [letter.say.hello, about(letter)] }),
 } satisfies Replies;

@@ -26,6 +26,17 @@ const WAY_TO_SEND = /\b(?:mail|send|submit|return|upload)\b.*\b(?:address|online
 const hasVisit = ({ explanation }: Letter) =>
   explanation.keyDates.some(({ kind }) => kind !== 'deadline' && kind !== 'other');
 
+/** We read the letter, are sure of it, and it calls the holder nowhere, now or later. */
+const callsNowhere = (letter: Letter) =>
+  !hasVisit(letter) &&
+  !letter.explanation.uncertain &&
+  letter.facts.pageCount > 0 &&
+  !letter.facts.dateToBeSet &&
+  !WHAT_HAPPENS[letter.facts.kind];
+
+const hasOnlyDeadline = (letter: Letter) =>
+  !hasVisit(letter) && letter.explanation.keyDates.some(({ kind }) => kind === 'deadline');
+
 /** Each thing in the reader's language where we know it, and always in the letter's own words. */
 function listOf(items: Item[], letter: Letter): string {
   const lines = items.map(({ ids, text }) =>
@@ -47,6 +58,10 @@ function consequence(letter: Letter): string {
 function howToReschedule(letter: Letter): string[] {
   const { office, facts, say } = letter;
   if (NEVER_EXTENDED.includes(facts.kind)) return [say.reschedule.noExtension];
+  // Nobody should wait for an answer to such a request while the time to appeal or to leave runs out.
+  if (hasOnlyDeadline(letter) && facts.dates.some(({ purpose }) => purpose === 'appeal' || purpose === 'depart'))
+    return [letter.explanation.whyItMatters, letter.words.explanation.steps.lawyerToday];
+  if (callsNowhere(letter) && !hasOnlyDeadline(letter)) return [say.date.notFound, letter.explanation.summary];
   if (facts.kind === 'uscis-biometrics') return [say.reschedule.biometrics, say.reschedule.stands];
   const officeHasRule = office === 'court' ? !facts.kind.startsWith('bia-') : office === 'uscis' && hasVisit(letter);
   return [say.reschedule[officeHasRule && office !== 'ice' ? office : 'other'], say.reschedule.stands];
@@ -92,7 +107,11 @@ export const ATTENDING = {
     const { facts, say } = letter;
     const [bring, send] = [listOf(facts.bring, letter), listOf(facts.evidence, letter)];
     if (bring) return { parts: [say.bring.found, bring] };
-    return { parts: send ? [say.send.found, send] : [say.bring.usual, ...keyDate(letter)] };
+    return {
+      parts: send
+        ? [say.send.found, send]
+        : [callsNowhere(letter) && say.place.notFound, say.bring.usual, ...keyDate(letter)],
+    };
   },
   send(letter) {
     const { facts, say } = letter;
@@ -103,7 +122,12 @@ export const ATTENDING = {
   miss: (letter) => ({ parts: [consequence(letter), ...keyDate(letter)], links: ['pro-bono'] }),
   missed: (letter) => ({ parts: [letter.say.miss.already, consequence(letter)], links: ['pro-bono', letter.checker] }),
   late: (letter) => ({
-    parts: [letter.say.miss.late, consequence(letter), ...howToReschedule(letter)],
+    parts: [
+      !callsNowhere(letter) && letter.say.miss.late,
+      consequence(letter),
+      ...howToReschedule(letter),
+      ...keyDate(letter),
+    ],
     links: [letter.contact],
   }),
   reschedule: (letter) => ({ parts: [...howToReschedule(letter), ...keyDate(letter)], links: [letter.contact] }),
@@ -115,5 +139,8 @@ export const ATTENDING = {
     const parts = event ? [say.expect[event], say.expect.arrive] : [explanation.summary, ...explanation.nextSteps];
     return { parts: [...parts, ...keyDate(letter)] };
   },
-  arrive: (letter) => ({ parts: [letter.say.expect.arrive, ...keyDate(letter)], links: [letter.contact] }),
+  arrive: (letter) => ({
+    parts: [callsNowhere(letter) ? letter.say.place.notFound : letter.say.expect.arrive, ...keyDate(letter)],
+    links: [letter.contact],
+  }),
 } satisfies Replies;

@@ -11,7 +11,6 @@ function describe(keyDate: KeyDate, letter: Letter): string {
   return [
     time ? fill(words.lineWithTime, { label, date, time }) : fill(words.line, { label, date }),
     userEdited && words.edited,
-    keyDate.computed && words.calculated,
     ...keyDate.notes,
     printed && fill(words.printed, { printed }),
     passed && (keyDate.kind === 'other' ? passed.label : words.passed),
