@@ -1,17 +1,26 @@
 import { resolve } from 'node:path';
+import { domainToASCII } from 'node:url';
 import { isGovernmentHost } from '@notice/core';
 import { z } from 'zod';
 
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 /** A database address can also name its host in the query. */
-const hostsOf = (url: URL) => [url.hostname, ...url.searchParams.getAll('host')].map(decodeURIComponent);
+const hostsOf = (url: string) => {
+  const { hostname, searchParams } = new URL(url);
+  return [hostname, ...searchParams.getAll('host')].filter(Boolean);
+};
 
 const text = z.string({ error: 'is missing' });
 const address = (protocol: RegExp) =>
   z
     .url({ protocol, abort: true, error: 'must be a whole address' })
-    .refine((url) => !hostsOf(new URL(url)).some(isGovernmentHost), 'may not be a government host');
+    // Without one, the database library would take its host from PGHOST, unchecked.
+    .refine((url) => hostsOf(url).length > 0, 'must name its host')
+    .refine(
+      (url) => !hostsOf(url).some((host) => isGovernmentHost(domainToASCII(host))),
+      'may not be a government host',
+    );
 const httpAddress = address(/^https?$/);
 /** Files of settings often hold a key on one line, with `\n` for its line ends. */
 const pem = text
@@ -30,6 +39,8 @@ const server = z.object({
   localBilling: z.stringbool().default(false),
   logLevel: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 });
+const count = z.coerce.number({ error: 'must be a number' }).int().min(1).optional();
+const reader = z.object({ modelsDir: text.optional(), workers: count, maxQueued: count });
 const s3 = z.object({
   endpoint: httpAddress,
   bucket: text,
@@ -74,6 +85,8 @@ export const readSettings = (env: Environment) => ({
   appStore: readService(env, appStore, 'APP_STORE_'),
   googlePlay: readService(env, googlePlay, 'GOOGLE_PLAY_'),
 });
+
+export const readReaderSettings = (env: Environment) => read(env, reader);
 
 export type Settings = ReturnType<typeof readSettings>;
 

@@ -1,14 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { type Explanation, LANGUAGES } from '@notice/core';
+import { readReaderSettings } from '../../utils/settings';
 import { explain as explainLetter } from '../explain';
 import { createReader, ReadingError } from '../reading';
-import { readerOptions } from './reader-options';
 
 export async function explain(paths: string[], options: { language: string; json?: boolean }) {
   const language = LANGUAGES.find((known) => known === options.language);
   if (!language) throw new Error(`The language must be one of: ${LANGUAGES.join(' ')}.`);
   const files = await Promise.all(paths.map((path) => readFile(path)));
-  const reader = await createReader(readerOptions(process.env));
+  const reader = await createReader(readReaderSettings(process.env));
   try {
     const explanation = await explainLetter(reader, files, language);
     console.log(options.json ? JSON.stringify(explanation, null, 2) : asText(explanation));
