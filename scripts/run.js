@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 process.chdir(path.join(import.meta.dirname, '..'));
-const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ORT_DISABLE_TELEMETRY: '1' };
 const NOT_SOURCE = /^(\.|node_modules$|test$|ios$|android$)|\.tsbuildinfo$/;
 
 function run(what, script, args, cwd) {

@@ -1,33 +1,51 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import { PDFDocument, PDFString } from 'pdf-lib';
 import { clientOf } from './server';
 
-/** The real `serve` command under the watchdog, with its data, temporary files and web app in one `folder`. */
+const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+/** The real `serve` command under the watchdog. One `folder` holds its home, data, temporary files and web app. */
 export async function watchedServer() {
   const folder = await mkdtemp(join(tmpdir(), 'notice-watched-'));
   const [DATA_DIR, TMPDIR, WEB_DIR] = ['data', 'tmp', 'web'].map((name) => join(folder, name));
   await Promise.all([TMPDIR, WEB_DIR].map((place) => mkdir(place)));
   await writeFile(join(WEB_DIR, 'index.html'), '<title>The app</title>');
 
+  let log = '';
+  // Native libraries go around the watchdog. Those that obey the proxy settings end up here.
+  const proxy = createServer((socket) => {
+    log += 'OUTGOING CONNECTION\n';
+    socket.destroy();
+  }).unref();
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const proxyUrl = `http://127.0.0.1:${proxy.address().port}`;
+
   const [watchdog, command] = ['watchdog.cjs', 'command.ts'].map((file) => join(import.meta.dirname, file));
-  const child = spawn(process.execPath, ['--require', watchdog, '--import', 'tsx', command, 'serve'], {
+  const child = spawn(process.execPath, ['--require', watchdog, '--import', TSX, command, 'serve'], {
+    cwd: folder,
     env: {
       PATH: process.env.PATH,
+      HOME: folder,
+      http_proxy: proxyUrl,
+      https_proxy: proxyUrl,
       DATA_DIR,
       TMPDIR,
       WEB_DIR,
+      TSX_DISABLE_CACHE: '1',
       PORT: '0',
       WORKERS: '2',
       MAX_QUEUED: '4',
       TRUST_PROXY: '127.0.0.1',
     },
   });
-  const closed = once(child, 'close');
-  let log = '';
+  const closed = once(child, 'close').finally(() => proxy.close());
   const url = await new Promise((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr])
       stream.on('data', (text) => {
@@ -46,13 +64,21 @@ export async function watchedServer() {
     request,
     kill,
     log: () => log,
-    explain: (files, { id = 'letter', headers } = {}) =>
-      request('POST', `/notices/${id}/explain`, { form: formOf(files), headers }),
+    crashWorkers: (message) => child.stdin.write(message),
+    explain: (files, { id = 'letter', ...options } = {}) =>
+      request('POST', `/notices/${id}/explain`, { form: formOf(files), ...options }),
+    /** Resolves at the first progress event, while the pages are being read. */
+    startExplaining: (files) =>
+      fetch(`${url}/notices/letter/explain`, {
+        method: 'POST',
+        headers: { accept: 'text/event-stream' },
+        body: formOf(files),
+      }),
     close: () => kill().then(() => rm(folder, { recursive: true, force: true })),
   };
 }
 
-export function formOf(files) {
+function formOf(files) {
   const form = new FormData();
   for (const bytes of files) form.append('pages', new Blob([bytes]), 'page');
   return form;
