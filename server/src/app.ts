@@ -4,6 +4,7 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { answerErrors } from './hooks/errors';
 import { protectPrivacy } from './hooks/privacy';
+import { cutOffStalledBodies } from './hooks/stalls';
 import type { Services } from './services';
 import { attorneyRoutes } from './services/attorneys/routes';
 import { authRoutes } from './services/auth/routes';
@@ -44,6 +45,7 @@ export async function buildApp(services: Services) {
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   protectPrivacy(app);
+  cutOffStalledBodies(app);
 
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Notice Explainer', version: '1' } },

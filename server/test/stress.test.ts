@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { formOf, pdfOf, watchedServer } from './support/watched-server';
+import { pdfOf, watchedServer } from './support/watched-server';
 
 const photo = await readFile('samples/removal-order.jpg');
 const pdf = await readFile('samples/evidence-request.pdf');
@@ -68,17 +68,35 @@ test('an upload that announces too much is refused before it is sent', async () 
   expect(response.statusCode).toBe(413);
 });
 
-test('a client that stalls in mid-upload is cut off', async () => {
-  const [error] = await once(unfinishedUpload(), 'error');
-  expect(error.code).toBe('ECONNRESET');
+test('a client that stalls in mid-upload or mid-question is cut off', async () => {
+  const headers = { 'content-type': 'application/json' };
+  const question = httpRequest(`${server.url}/notices/letter/chat`, { method: 'POST', headers, agent: false });
+  question.write('{"question":');
+  const endings = await Promise.all([unfinishedUpload(), question].map((stalled) => once(stalled, 'error')));
+  expect(endings.flat()).toMatchObject([{ code: 'ECONNRESET' }, { code: 'ECONNRESET' }]);
+});
+
+test('clients that hang up in mid-upload give their room back', async () => {
+  // Together they send more than all open uploads may hold.
+  const bytes = Buffer.alloc(24 * 1024 * 1024);
+  for (let count = 0; count < 20; count++) {
+    const upload = unfinishedUpload();
+    upload.write(bytes, () => upload.destroy());
+    await once(upload, 'error');
+  }
+  expect((await server.explain([bytes])).body.code).toBe('unsupported-file');
+  expect(server.log()).not.toContain('request failed');
+});
+
+test('the health check is answered while pages are being read', async () => {
+  const reading = (await server.startExplaining([photo, photo])).text();
+  const health = server.request('GET', '/health');
+  expect(await Promise.race([reading, health])).toMatchObject({ status: 200 });
+  expect(await reading).toContain('event: result');
 });
 
 test('a client that hangs up after the first progress event is no server error', async () => {
-  const response = await fetch(`${server.url}/notices/letter/explain`, {
-    method: 'POST',
-    headers: { accept: 'text/event-stream' },
-    body: formOf(Array(10).fill(photo)),
-  });
+  const response = await server.startExplaining(Array(10).fill(photo));
   const events = response.body.getReader();
   expect(String(Buffer.from((await events.read()).value))).toContain('event: progress');
   await events.cancel();

@@ -6,7 +6,7 @@ const MAX_FILE_MEGABYTES = 25;
 const MAX_TOTAL_MEGABYTES = 150;
 /** What all open requests together may hold. */
 const MAX_HELD_MEGABYTES = 250;
-const STALLED_AFTER_MS = 30_000;
+export const STALLED_AFTER_MS = 30_000;
 
 export interface UploadedFile {
   bytes: Buffer;

@@ -42,6 +42,7 @@ function dayOfAsker(claimed: Day | undefined): Day {
 
 export const chatRoutes: FastifyPluginAsyncZod<Services> = async (app, { limits, sessions, allowedHosts }) => {
   app.addHook('onListen', async () => void learnTopics());
+  app.addHook('onRequest', async (request) => limits.enforce(RULES.chatByAddress, request.ip));
 
   app.post(
     '/notices/:id/chat',
@@ -49,7 +50,6 @@ export const chatRoutes: FastifyPluginAsyncZod<Services> = async (app, { limits,
     async (request, reply) => {
       const { question, language, notice } = request.body;
       const today = dayOfAsker(request.body.today);
-      await limits.enforce(RULES.chatByAddress, request.ip);
       if (request.account?.plan !== 'plus') {
         const { allowed } = await limits.take(FREE_QUESTIONS, `${request.params.id} ${today}`);
         if (!allowed) throw new ApiError(429, QUESTION_LIMIT_CODE, 'This notice has had its free questions for today.');
