@@ -3,7 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const hostsIn = (file) =>
-  [...readFileSync(file, 'utf8').matchAll(/(?:https?|wss?):\/\/((?:[\w-]+\.)+[a-z]{2,})/gi)].map(([, host]) => host);
+  [...readFileSync(file, 'utf8').matchAll(/(?:https?|wss?):\/\/((?:[\w-]+\.)+(?:[a-z]{2,}|\d+))/gi)].map(
+    ([, host]) => host,
+  );
 
 const EXPLAINED = {
   "Official links, which are handed to the system's browser": ['data/links.json', 'src/services/rights/index.ts']

@@ -49,6 +49,12 @@ const DOORS = [
     modules: /^(node:)?(https?|http2|net|tls|dgram|dns(\/promises)?)$|^(undici|axios|got|ws)$/,
   },
   {
+    within: 'server/',
+    only: ['server/src/services/db/'],
+    message: 'Only services/db connects to a database or starts a process.',
+    modules: /^(pg|(node:)?child_process)$/,
+  },
+  {
     within: 'core/',
     only: [],
     message: 'Core is pure: no Node, DOM or React, and today is an argument.',

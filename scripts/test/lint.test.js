@@ -30,6 +30,8 @@ test.each([
   [SERVICE, "// eslint-disable-next-line doors/only-door\nfetch('/health');"],
   ['server/src/app.ts', "fetch('/health');"],
   ['server/src/app.ts', "import 'node:https';"],
+  ['server/src/app.ts', "import 'node:child_process';"],
+  ['server/src/app.ts', "import 'pg';"],
   ['core/src/index.ts', "import 'node:fs';"],
   ['core/src/index.ts', 'Date.now();'],
 ])('%s may not hold: %s', async (file, code) => expect(await rulesBrokenBy(file, code)).toContain('doors/only-door'));
