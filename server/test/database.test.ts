@@ -37,13 +37,13 @@ test('a limit holds under simultaneous requests, ends on time, and stores no sub
 
   const results = await Promise.all(Array.from({ length: 20 }, () => limits.take(rule, '192.0.2.1')));
   expect(results.filter((result) => result.allowed)).toHaveLength(5);
-  expect(await limits.take(rule, '192.0.2.2')).toMatchObject({ allowed: true, remaining: 4 });
+  expect(await limits.take(rule, '192.0.2.2')).toMatchObject({ allowed: true });
   expect(JSON.stringify(await database.db.select().from(counters))).not.toContain('192.0.2');
 
   time += 45_000;
-  expect(await limits.take(rule, '192.0.2.1')).toEqual({ allowed: false, remaining: 0, retryAfterSeconds: 15 });
+  expect(await limits.take(rule, '192.0.2.1')).toEqual({ allowed: false, retryAfterSeconds: 15 });
   time += 15_000;
-  expect(await limits.take(rule, '192.0.2.1')).toMatchObject({ allowed: true, remaining: 4 });
+  expect(await limits.take(rule, '192.0.2.1')).toEqual({ allowed: true, retryAfterSeconds: 60 });
 
   time += 60_000;
   await limits.removeExpired();

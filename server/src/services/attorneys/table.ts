@@ -1,7 +1,6 @@
 import chardet from 'chardet';
 import { parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import { isUtf8 } from 'node:buffer';
 import { z } from 'zod';
 import { fieldOf } from './columns';
 
@@ -17,8 +16,7 @@ const HEADING_LINES = 30;
 
 /** The rows of a CSV or JSON file, in any common encoding. */
 export function readRows(bytes: Buffer): Row[] {
-  const encoding = isUtf8(bytes) && !bytes.includes(0) ? 'utf8' : (chardet.detect(bytes) ?? 'utf8');
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').replace(/\r\n?/g, '\n');
   return /^\s*[[{]/.test(text) ? jsonRows(text) : csvRows(text);
 }
 

@@ -8,9 +8,8 @@ import { ApiError } from '../../utils/errors';
 import { openEventStream } from '../../utils/event-stream';
 import { readForm } from '../../utils/uploads';
 import { RULES } from '../limits/rules';
+import { MAX_PAGES } from '../reading/errors';
 import { explain, type ExplainOptions } from './index';
-
-const MAX_FILES = 10;
 
 const languageSchema = z.enum(LANGUAGES).default('en');
 const schema = {
@@ -41,7 +40,7 @@ async function withProgress(
 export const explainRoutes: FastifyPluginAsyncZod<Services> = async (app, { reader, limits, allowedHosts }) => {
   app.post('/notices/:noticeId/explain', { schema }, async (request, reply) => {
     await limits.enforce(RULES.explainByAddress, request.ip);
-    const { files, fields } = await readForm(reply, MAX_FILES);
+    const { files, fields } = await readForm(reply, MAX_PAGES);
     const language = languageSchema.safeParse(fields.get('language')).data;
     if (!language) throw new ApiError(400, 'unknown-language', `The language must be one of: ${LANGUAGES.join(' ')}.`);
 

@@ -13,7 +13,6 @@ export interface Rule {
 
 export interface Allowance {
   allowed: boolean;
-  remaining: number;
   retryAfterSeconds: number;
 }
 
@@ -42,7 +41,6 @@ export function createLimits(db: Db, secret: Buffer, now = () => new Date()) {
       .returning();
     return {
       allowed: counter.count <= rule.max,
-      remaining: Math.max(0, rule.max - counter.count),
       retryAfterSeconds: Math.ceil((counter.expiresAt.getTime() - moment.getTime()) / 1000),
     };
   }

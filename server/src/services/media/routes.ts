@@ -5,6 +5,7 @@ import { ApiError } from '../../utils/errors';
 import { readForm } from '../../utils/uploads';
 import { accountOf } from '../auth/session-hooks';
 import { RULES } from '../limits/rules';
+import { MAX_PAGES } from '../reading/errors';
 import { idSchema } from '../sync/schema';
 import { withCodesHidden } from './access-codes';
 
@@ -12,7 +13,7 @@ const PATH = '/notices/:noticeId/pages/:order';
 /** Anything else is served as plain bytes, so that an upload can never run as a page of our origin. */
 const PAGE_TYPE = /^(image\/(jpeg|png|webp|avif|hei[cf]|tiff)|application\/pdf)$/;
 
-const params = z.object({ noticeId: idSchema, order: z.coerce.number().int().min(1).max(10) });
+const params = z.object({ noticeId: idSchema, order: z.coerce.number().int().min(1).max(MAX_PAGES) });
 const putSchema = {
   params,
   consumes: ['multipart/form-data'],

@@ -1,5 +1,6 @@
 import { SYNC_LIMITS } from '@notice/core';
 import { z } from 'zod';
+import { MAX_PAGES } from '../reading/errors';
 
 export const idSchema = z.string().regex(/^[\w.:-]{1,100}$/);
 
@@ -17,7 +18,7 @@ export const syncRecordSchema = z.object({
 
 export const incomingRecordSchema = syncRecordSchema.extend({
   /** A notice's pages, in order. Stored pages that it no longer lists are removed. */
-  pageIds: z.array(idSchema).max(10).optional(),
+  pageIds: z.array(idSchema).max(MAX_PAGES).optional(),
 });
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
