@@ -1,25 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, bareFacts, localDay } from '@notice/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { testServer } from './support/server';
+import { type TestServer, testServer } from './support/server';
 
 const facts = {
   ...bareFacts('court-hearing-master'),
   dates: [{ id: 'a', role: 'hearing', date: '2099-06-01', printed: 'June 1, 2099' }],
 };
-let server;
+let server: TestServer;
+
+type Question = { id?: string; token?: string } & Record<string, unknown>;
 
 beforeAll(async () => void (server = await testServer()), 60_000);
 afterAll(() => server.close());
 
-async function ask({ id = randomUUID(), token, ...body } = {}) {
+async function ask({ id = randomUUID(), token, ...body }: Question = {}) {
   const json = { question: 'When is my hearing?', language: 'en', notice: { facts }, ...body };
   const reply = await server.request('POST', `/notices/${id}/chat`, { token, json });
-  const events = [...String(reply.body).matchAll(/^data: (.*)$/gm)].map((match) => JSON.parse(match[1]));
+  const events = [...String(reply.body).matchAll(/^data: (.*)$/gm)].map(([, data = '']) => JSON.parse(data));
   return { ...reply, events, text: events.map(({ text }) => text ?? '').join('') };
 }
 
-async function statusesOf(count, request) {
+async function statusesOf(count: number, request: Question) {
   const replies = await Promise.all(Array.from({ length: count }, () => ask(request)));
   return replies.map(({ status }) => status).sort();
 }
@@ -42,7 +44,7 @@ test('the posted prose and links are not used', async () => {
 });
 
 test('a secret that got past the app is caught again', async () => {
-  const { events, body } = await ask({ question: 'my password is Sample-Only-7' });
+  const { events, body } = await ask({ question: 'When is my hearing? Sample-Only-7' });
   expect(events.at(-1).kind).toBe('no-credentials');
   expect(String(body)).not.toContain('Sample-Only-7');
 });

@@ -6,26 +6,29 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { Services } from '../src/services';
 import { importDirectory } from '../src/services/attorneys/import';
 import { attorneyRoutes } from '../src/services/attorneys/routes';
 import { contentRoutes } from '../src/services/content/routes';
 import { seedContent } from '../src/services/content/seed';
 import { createAllowList } from '../src/services/content/sources';
+import type { Db } from '../src/services/db';
 import { allowedSources, attorneys, rightsSections } from '../src/services/db/tables/content';
-import { testDatabase } from './support/database';
+import { type TestDatabase, testDatabase } from './support/database';
 
 const SAMPLE = fileURLToPath(new URL('../../samples/directory.csv', import.meta.url));
 const app = Fastify().setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
-let database, db;
+let database: TestDatabase, db: Db;
 
-const get = async (url) => (await app.inject(url)).json();
-const names = async (query) => (await get(`/attorneys?${query}`)).attorneys.map(({ name }) => name);
+const get = async (url: string) => (await app.inject(url)).json();
+const names = async (query: string) =>
+  (await get(`/attorneys?${query}`)).attorneys.map(({ name }: { name: string }) => name);
 
 beforeAll(async () => {
   database = await testDatabase();
   db = database.db;
   await seedContent(db);
-  const services = { db, allowedHosts: () => createAllowList(db)() };
+  const services = { db, allowedHosts: () => createAllowList(db)() } as Services;
   await app.register(attorneyRoutes, services).register(contentRoutes, services);
 }, 120_000);
 afterAll(() => database.close());
@@ -45,6 +48,15 @@ test('an import can be repeated, and the filters keep unknown languages', async 
   expect(await names('state=MT&lowCost=true')).toEqual(['Clínica Ejemplo', 'Peña Invented Aid']);
 });
 
+test('an older list does not replace what a newer one gave', async () => {
+  const file = join(database.storage.dataDir, 'dated.csv');
+  for (const row of ['406-555-0111,2027-01-04', '406-555-0122,2026-03-05']) {
+    await writeFile(file, `name,state,phone,as of\nDated Aid,ND,${row}\n`);
+    await importDirectory(db, file);
+  }
+  expect((await get('/attorneys?state=ND')).attorneys).toMatchObject([{ phone: '(406) 555-0111', asOf: '2027-01-04' }]);
+});
+
 test('one bad line imports nothing', async () => {
   const file = join(database.storage.dataDir, 'bad.csv');
   await writeFile(file, 'name,state\nGood,WY\nBad,Atlantis\n');
@@ -61,7 +73,7 @@ test("a maintainer's edits survive reseeding", async () => {
 
   const { sections } = await get('/content/rights?language=en&newerThan=98');
   expect(sections).toHaveLength(1);
-  expect(rightsGuide(await loadWords('en'), sections).sections[1].points).toEqual(['First.', 'Second.']);
+  expect(rightsGuide(await loadWords('en'), sections).sections[1]?.points).toEqual(['First.', 'Second.']);
   expect(await names('state=AZ')).toEqual([]);
   expect((await get('/content/sources')).hosts).not.toContain('ftc.gov');
 });

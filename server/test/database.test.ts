@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openDatabase } from '../src/services/db';
-import { loadKeys } from '../src/services/db/keys';
+import { type KeySettings, loadKeys } from '../src/services/db/keys';
 import { counters } from '../src/services/db/tables/server';
 import { createLimits } from '../src/services/limits';
-import { POSTGRES_URL, testDatabase, testStorage } from './support/database';
+import { POSTGRES_URL, type TestDatabase, testDatabase, testStorage } from './support/database';
 
-let database;
+let database: TestDatabase;
 beforeAll(async () => (database = await testDatabase()));
 afterAll(() => database.close());
 
@@ -23,7 +23,7 @@ test.runIf(POSTGRES_URL)('copies that start together on an empty database all mi
 });
 
 test('another data key, a short one, or none with PostgreSQL is refused', async () => {
-  const load = (settings) => loadKeys(database.db, { ...database.storage, ...settings });
+  const load = (settings: Partial<KeySettings>) => loadKeys(database.db, { ...database.storage, ...settings });
   expect(await load({})).toEqual(database.keys);
   await expect(load({ dataKey: randomBytes(32).toString('base64') })).rejects.toThrow('another data key');
   await expect(load({ dataKey: 'secret' })).rejects.toThrow('at least 32');

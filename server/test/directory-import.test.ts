@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { readListings } from '../src/services/attorneys/import';
 
 const SAMPLE = readFileSync(new URL('../../samples/directory.csv', import.meta.url), 'utf8');
-const read = (file) => readListings(Buffer.from(file)).listings;
+const read = (file: string | Uint8Array) => readListings(Buffer.from(file)).listings;
 
 describe('reading a directory file', () => {
   test('understands values as people write them', () => {

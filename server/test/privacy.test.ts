@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createOutgoing } from '../src/utils/outgoing';
 import { readSettings } from '../src/utils/settings';
 import { newUser } from './support/accounts';
-import { pdfOf, watchedServer } from './support/watched-server';
+import { pdfOf, type WatchedServer, watchedServer } from './support/watched-server';
 
 const LETTERHEAD = [
   'U.S. Department of Homeland Security',
@@ -54,7 +54,7 @@ describe('the door out of the server', () => {
 });
 
 describe('a running server', () => {
-  let server;
+  let server: WatchedServer;
   beforeAll(async () => void (server = await watchedServer()));
   afterAll(() => server?.close());
 
@@ -96,8 +96,8 @@ describe('a running server', () => {
     expect(await doomed.text()).toMatch(/event: error\n.*"server-error"/);
 
     for (const token of [undefined, (await newUser(server)).token]) {
-      const explain = (file) => server.explain([file], { id, token, headers });
-      const chat = (json) => server.request('POST', `/notices/${id}/chat`, { json, token, headers });
+      const explain = (file: Uint8Array) => server.explain([file], { id, token, headers });
+      const chat = (json: object) => server.request('POST', `/notices/${id}/chat`, { json, token, headers });
       const { body: notice } = await explain(letter);
       expect(JSON.stringify(notice)).toContain(word);
       const replies = [
@@ -111,7 +111,7 @@ describe('a running server', () => {
     }
     await server.kill();
 
-    const traces = (content) => [word, id, address].filter((marker) => content.includes(marker));
+    const traces = (content: string | Buffer) => [word, id, address].filter((marker) => content.includes(marker));
     expect(server.log()).toContain('/explain');
     expect(server.log()).toContain('request failed');
     expect(traces(server.log())).toEqual([]);
@@ -126,9 +126,11 @@ describe('a running server', () => {
   }, 300_000);
 });
 
-async function tablesWithRows(dataDir) {
+async function tablesWithRows(dataDir: string) {
   const database = await PGlite.create(join(dataDir, 'database'));
-  const tables = await database.query("select tablename from pg_tables where schemaname = 'public' order by 1");
+  const tables = await database.query<{ tablename: string }>(
+    "select tablename from pg_tables where schemaname = 'public' order by 1",
+  );
   const filled = [];
   for (const { tablename } of tables.rows)
     if ((await database.query(`select from ${tablename} limit 1`)).rows.length) filled.push(tablename);

@@ -3,12 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { pdfOf, watchedServer } from './support/watched-server';
+import { pdfOf, type WatchedServer, watchedServer } from './support/watched-server';
 
 const photo = await readFile('samples/removal-order.jpg');
 const pdf = await readFile('samples/evidence-request.pdf');
 
-let server;
+let server: WatchedServer;
 beforeAll(async () => void (server = await watchedServer()));
 afterAll(() => server?.close());
 // The watchdog kills a server that passes its memory cap.
@@ -54,7 +54,7 @@ test('a 1 MB question is refused', async () => {
   expect([400, 413]).toContain((await server.request('POST', '/notices/letter/chat', { json })).status);
 });
 
-function unfinishedUpload(moreHeaders) {
+function unfinishedUpload(moreHeaders = {}) {
   const headers = { 'content-type': 'multipart/form-data; boundary=b', ...moreHeaders };
   const upload = httpRequest(`${server.url}/notices/letter/explain`, { method: 'POST', headers, agent: false });
   upload.write('--b\r\ncontent-disposition: form-data; name="pages"; filename="page"\r\n\r\nhalf');
@@ -97,9 +97,9 @@ test('the health check is answered while pages are being read', async () => {
 
 test('a client that hangs up after the first progress event is no server error', async () => {
   const response = await server.startExplaining(Array(10).fill(photo));
-  const events = response.body.getReader();
-  expect(String(Buffer.from((await events.read()).value))).toContain('event: progress');
-  await events.cancel();
+  const events = response.body?.getReader();
+  expect(String(Buffer.from((await events?.read())?.value))).toContain('event: progress');
+  await events?.cancel();
   await server.explain([photo]);
   expect(server.log()).not.toContain('request failed');
 });

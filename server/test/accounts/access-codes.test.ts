@@ -1,22 +1,23 @@
 import { readFileSync } from 'node:fs';
+import type { PageReading } from '@notice/core';
 import { secretSpots } from '@notice/core/understand';
 import { PDFDocument } from 'pdf-lib';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createReader } from '../../src/services/reading';
-import { newUser } from '../support/accounts';
-import { testServer } from '../support/server';
+import { newUser, type User } from '../support/accounts';
+import { type TestServer, testServer } from '../support/server';
 
-const sample = (name) => readFileSync(new URL(`../../../samples/${name}`, import.meta.url));
+const sample = (name: string) => readFileSync(new URL(`../../../samples/${name}`, import.meta.url));
 
-let server, user;
+let server: TestServer, user: User;
 beforeAll(async () => {
   server = await testServer({ reader: () => createReader({ workers: 2 }) });
   user = await newUser(server, { plus: true });
 });
 afterAll(() => server.close());
 
-const read = async (bytes) => (await server.services.reader.read([bytes])).pages;
-const textOf = (pages) => pages.flatMap(({ lines }) => lines.map(({ text }) => text)).join('\n');
+const read = async (bytes: Uint8Array) => (await server.services.reader.read([bytes])).pages;
+const textOf = (pages: PageReading[]) => pages.flatMap(({ lines }) => lines.map(({ text }) => text)).join('\n');
 
 async function textPdf() {
   const pdf = await PDFDocument.create();
@@ -33,7 +34,7 @@ test.each([
   const original = await make();
   const pages = await read(original);
   expect(secretSpots(pages)).not.toEqual([]);
-  const [code] = /\b(?=[A-Z-]*\d)[A-Z\d-]{6,}/.exec(textOf(pages).split(/access code:/i)[1]);
+  const [code = ''] = /\b(?=[A-Z-]*\d)[A-Z\d-]{6,}/.exec(textOf(pages).split(/access code:/i)[1] ?? '') ?? [];
 
   await user.putPage('a', 1, original, { type, query });
   const { body, headers } = await user.getPage('a', 1);

@@ -1,15 +1,15 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { sessions, users } from '../../src/services/db/tables/accounts';
-import { newUser, PASSWORD } from '../support/accounts';
-import { testServer } from '../support/server';
+import { newUser, PASSWORD, type User } from '../support/accounts';
+import { type TestServer, testServer } from '../support/server';
 
-let server;
+let server: TestServer;
 beforeAll(async () => (server = await testServer({ env: { TRUST_PROXY: '127.0.0.1' } })));
 afterAll(() => server.close());
 
-const post = (path, json, from = '192.0.2.1') =>
+const post = (path: string, json: object, from = '192.0.2.1') =>
   server.request('POST', path, { json, headers: { 'x-forwarded-for': from } });
-const statusOfMe = async (token) => (await server.request('GET', '/me', { token })).status;
+const statusOfMe = async (token: string) => (await server.request('GET', '/me', { token })).status;
 
 test('a name and a password work however the keyboard typed them', async () => {
   await post('/auth/signup', { username: 'José', password: 'contraseña larga' });
@@ -62,7 +62,7 @@ test('logging out ends that session only, and an expired one is refused', async 
 test('a recovery code works once, as copied by hand, and signs everyone else out', async () => {
   const { username, token, recoveryCode } = await newUser(server);
   const password = 'a different password';
-  const recover = (code) => post('/auth/recover', { username, password, recoveryCode: code });
+  const recover = (code: string) => post('/auth/recover', { username, password, recoveryCode: code });
   expect((await recover((await newUser(server)).recoveryCode)).status).toBe(401);
 
   const { body } = await recover(
@@ -76,7 +76,8 @@ test('a recovery code works once, as copied by hand, and signs everyone else out
 
 test('guessing is stopped, without locking out the owner elsewhere or others at that address', async () => {
   const [target, neighbour] = [await newUser(server), await newUser(server)];
-  const logIn = ({ username }, password, from) => post('/auth/login', { username, password }, from);
+  const logIn = ({ username }: User, password: string, from?: string) =>
+    post('/auth/login', { username, password }, from);
   const guesses = await Promise.all(Array.from({ length: 12 }, (_, i) => logIn(target, `guess ${i}`)));
   expect(guesses.filter(({ status }) => status === 429)).toHaveLength(2);
 

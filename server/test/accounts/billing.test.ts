@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { subscriptions } from '../../src/services/db/tables/billing';
-import { newUser } from '../support/accounts';
-import { testServer } from '../support/server';
-import { signingChain, startStores } from '../support/store-stand-ins';
+import { newUser, type User } from '../support/accounts';
+import { type TestServer, testServer } from '../support/server';
+import { signingChain, startStores, type Stores } from '../support/store-stand-ins';
 
 const START = Date.now();
-const inDays = (days) => START + days * 86_400_000;
-const iso = (days) => new Date(inDays(days)).toISOString();
+const inDays = (days: number) => START + days * 86_400_000;
+const iso = (days: number) => new Date(inDays(days)).toISOString();
 
-let stores, server, user, id;
+let stores: Stores, server: TestServer, user: User, id: string;
 beforeAll(async () => {
   stores = await startStores();
   server = await testServer({ env: { ...stores.env, LOCAL_BILLING: undefined } });
@@ -21,26 +21,28 @@ beforeEach(async () => {
 });
 afterAll(() => server.close().then(stores.close));
 
-const verify = (store, receipt, as = user) => as.call('POST', '/billing/verify', { json: { store, receipt } });
-const age = (fields) => server.services.db.update(subscriptions).set({ checkedAt: new Date(inDays(-1)), ...fields });
+const verify = (store: string, receipt: string, as = user) =>
+  as.call('POST', '/billing/verify', { json: { store, receipt } });
+const age = (fields?: object) =>
+  server.services.db.update(subscriptions).set({ checkedAt: new Date(inDays(-1)), ...fields });
 
-const apple = (status, days, renewal, transaction) => ({
+const apple = (status: number, days: number, renewal?: object, transaction?: object) => ({
   status,
   renewal,
   transaction: { expiresDate: inDays(days), ...transaction },
 });
-const google = (state, days, fields) => ({
+const google = (state: string, days: number, fields?: object) => ({
   subscriptionState: `SUBSCRIPTION_STATE_${state}`,
   lineItems: [{ productId: 'plus', expiryTime: iso(days) }],
   ...fields,
 });
-const signed = (fields, chain = stores.chain) =>
+const signed = (fields?: object, chain = stores.chain) =>
   chain.sign(stores.transaction(id, { expiresDate: inDays(30), ...fields }));
 
 describe.each([
   {
     store: 'app-store',
-    books: 'apple',
+    books: (): Map<string, unknown> => stores.apple,
     receipt: signed,
     states: {
       paid: apple(1, 30),
@@ -53,7 +55,7 @@ describe.each([
   },
   {
     store: 'google-play',
-    books: 'google',
+    books: (): Map<string, unknown> => stores.google,
     receipt: () => id,
     states: {
       paid: google('ACTIVE', 30),
@@ -65,8 +67,8 @@ describe.each([
     },
   },
 ])('$store', ({ store, books, receipt, states }) => {
-  const storeSays = (state) => stores[books].set(id, states[state]);
-  const buy = async (as) => verify(store, await receipt(), as);
+  const storeSays = (state: keyof typeof states) => books().set(id, states[state]);
+  const buy = async (as?: User) => verify(store, await receipt(), as);
 
   test.each([
     ['renewed', 'plus', 'active', 60],
@@ -74,14 +76,17 @@ describe.each([
     ['grace', 'plus', 'past_due', 5],
     ['unpaid', 'free', 'past_due', -1],
     ['refunded', 'free', 'canceled', -1],
-  ])('a purchase gives Plus, and the next launch finds it %s', async (state, plan, subscriptionStatus, days) => {
-    storeSays('paid');
-    expect((await buy()).body).toMatchObject({ plan: 'plus', planExpiresAt: iso(30) });
-    storeSays(state);
-    await age();
-    expect(await user.me()).toMatchObject({ plan, subscriptionStatus, planExpiresAt: iso(days) });
-    expect((await buy()).body.plan).toBe(plan);
-  });
+  ] as const)(
+    'a purchase gives Plus, and the next launch finds it %s',
+    async (state, plan, subscriptionStatus, days) => {
+      storeSays('paid');
+      expect((await buy()).body).toMatchObject({ plan: 'plus', planExpiresAt: iso(30) });
+      storeSays(state);
+      await age();
+      expect(await user.me()).toMatchObject({ plan, subscriptionStatus, planExpiresAt: iso(days) });
+      expect((await buy()).body.plan).toBe(plan);
+    },
+  );
 
   test('a renewal is picked up at expiry, with no receipt', async () => {
     storeSays('paid');
@@ -119,12 +124,15 @@ test.each([
   ['another root', async () => signed({}, await signingChain())],
   [
     'a signer that is not the store',
-    async () => signed({}, await signingChain({ root: stores.chain.root, signerMark: null })),
+    async () => signed({}, await signingChain({ root: stores.chain.root, signerMark: '' })),
   ],
   ['a date before its certificate', () => signed({ signedDate: inDays(-9) })],
   ['another app', () => signed({ bundleId: 'another.app' })],
   ['the sandbox', () => signed({ environment: 'Sandbox' })],
-  ['a borrowed signature', async () => (await signed()).replace(/[^.]+$/, (await signed({ other: 1 })).split('.')[2])],
+  [
+    'a borrowed signature',
+    async () => (await signed()).replace(/[^.]+$/, (await signed({ other: 1 })).split('.')[2] ?? ''),
+  ],
   ['no signature at all', () => id],
 ])('an App Store transaction with %s is refused', async (_, receipt) => {
   stores.apple.set(id, apple(1, 30));
@@ -136,7 +144,7 @@ test('a Google Play purchase grants nothing while pending, and is acknowledged o
   expect((await verify('google-play', id)).body.code).toBe('purchase-refused');
   stores.google.set(id, google('ACTIVE', 30, { acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING' }));
   await verify('google-play', id);
-  expect(stores.google.get(id).acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
+  expect(stores.google.get(id)?.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
 });
 
 test('a Google Play purchase that replaces another does not leave two accounts with Plus', async () => {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newUser, notice, pageForm, PASSWORD, requestsOf } from '../support/accounts';
-import { testServer } from '../support/server';
+import { newUser, notice, pageForm, PASSWORD, type Requests, requestsOf, type User } from '../support/accounts';
+import { type TestServer, testServer } from '../support/server';
 
 const SECRET = 'only-for-the-owner';
 const PAGE = '/notices/n1/pages/1';
@@ -15,12 +15,12 @@ const ROUTES = [
   ['PUT /sync', '/sync', () => ({ json: { records: [notice('n1', { updatedAt: 999, body: null })] } }), 200],
   ['POST /billing/verify', '/billing/verify', () => ({ json: { store: 'local', receipt: 'test' } }), 200],
   ['DELETE /me', '/me', () => ({}), 204],
-];
+] as const;
 /** Routes that read no user's stored data. */
 const PUBLIC =
   /^\w+ \/(health|auth\/\w+|billing\/stores|attorneys.*|content.*|rights.*|notices\/\{\w+\}\/(explain|chat))$/;
 
-let server, owner, strangers;
+let server: TestServer, owner: User, strangers: Requests[];
 beforeAll(async () => {
   server = await testServer();
   owner = await newUser(server, { plus: true });
@@ -35,7 +35,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test('the table covers every route that is not public', () => {
-  const routes = Object.entries(server.app.swagger().paths).flatMap(([path, methods]) =>
+  const routes = Object.entries(server.app.swagger().paths ?? {}).flatMap(([path, methods]) =>
     Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
   );
   expect(routes.filter((route) => !PUBLIC.test(route)).sort()).toEqual(ROUTES.map(([name]) => name).sort());
@@ -44,7 +44,7 @@ test('the table covers every route that is not public', () => {
 test.each(ROUTES)(
   '%s neither shows nor changes what is another user’s',
   async (name, path, options, statusForOther) => {
-    const [method] = name.split(' ');
+    const [method = ''] = name.split(' ');
     for (const stranger of strangers) {
       expect(await stranger.call(method, path, options())).toMatchObject({
         status: 401,

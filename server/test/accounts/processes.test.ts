@@ -3,14 +3,14 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { newUser, notice, pullAll, requestsOf } from '../support/accounts';
-import { POSTGRES_URL, testStorage } from '../support/database';
+import { newUser, notice, pullAll, type Requests, requestsOf } from '../support/accounts';
+import { POSTGRES_URL, type TestStorage, testStorage } from '../support/database';
 import { clientOf, testEnvironment } from '../support/server';
 
 const SCRIPT = fileURLToPath(new URL('../support/server-process.ts', import.meta.url));
 
-let storage;
-const kills = [];
+let storage: TestStorage;
+const kills: (() => Promise<unknown>)[] = [];
 beforeEach(async () => (storage = await testStorage()));
 afterEach(() => Promise.all(kills.splice(0).map((kill) => kill())).then(storage.remove));
 
@@ -31,10 +31,10 @@ test(
   async () => {
     let server = await startProcess();
     const { token } = await newUser(server, { plus: true });
-    const acknowledged = [];
+    const acknowledged: string[] = [];
     let next = 0;
 
-    async function writeUntilKilled(user) {
+    async function writeUntilKilled(user: Requests) {
       for (;;) {
         const id = `n${next++}`;
         const replies = [await user.push([notice(id)]), await user.putPage(id, 1, `page of ${id}`)];
@@ -60,7 +60,7 @@ test(
 test.runIf(POSTGRES_URL)('two copies on one PostgreSQL serve one user in turn', async () => {
   const copies = await Promise.all([startProcess(), startProcess()]);
   const { token, username } = await newUser(copies[0]);
-  const [first, second] = copies.map(({ request }) => requestsOf(request, token));
+  const [first, second] = [requestsOf(copies[0].request, token), requestsOf(copies[1].request, token)];
 
   await second.call('POST', '/billing/verify', { json: { store: 'local', receipt: 'test' } });
   await first.push([notice('a')]);
@@ -69,7 +69,8 @@ test.runIf(POSTGRES_URL)('two copies on one PostgreSQL serve one user in turn', 
   await Promise.all(Array.from({ length: 20 }, (_, i) => (i % 2 ? first : second).push([notice(`n${i}`)])));
   expect(await pullAll(second)).toHaveLength(21);
 
-  const guess = (i) => copies[i % 2].request('POST', '/auth/login', { json: { username, password: 'a guess' } });
+  const guess = (i: number) =>
+    copies[i % 2 ? 1 : 0].request('POST', '/auth/login', { json: { username, password: 'a guess' } });
   const guesses = await Promise.all(Array.from({ length: 12 }, (_, i) => guess(i)));
   expect(guesses.filter(({ status }) => status === 429)).toHaveLength(2);
 

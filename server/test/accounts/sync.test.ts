@@ -1,15 +1,17 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, assert, beforeAll, beforeEach, expect, test } from 'vitest';
+import type { Db } from '../../src/services/db';
 import { users } from '../../src/services/db/tables/accounts';
 import { subscriptions } from '../../src/services/db/tables/billing';
 import { looseObjects, pages, records } from '../../src/services/db/tables/sync';
 import { createMedia } from '../../src/services/media';
 import { objectStoreFor } from '../../src/services/media/stores';
+import type { ObjectStore } from '../../src/services/media/types';
 import { MAX_STORED_BYTES } from '../../src/services/sync/ledger';
-import { newUser, notice, pullAll } from '../support/accounts';
-import { testServer } from '../support/server';
+import { newUser, notice, pullAll, type User } from '../support/accounts';
+import { type TestServer, testServer } from '../support/server';
 
-let server, db, store, user;
+let server: TestServer, db: Db, store: ObjectStore, user: User;
 beforeAll(async () => {
   server = await testServer();
   db = server.services.db;
@@ -18,8 +20,21 @@ beforeAll(async () => {
 beforeEach(async () => (user = await newUser(server, { plus: true })));
 afterAll(() => server.close());
 
-const message = (id, noticeId) => ({ kind: 'messages', id, noticeId, updatedAt: 100, body: 'a question' });
-const rowsOf = (table, { account } = user) => db.select().from(table).where(eq(table.userId, account.id));
+const message = (id: string, noticeId: string) => ({
+  kind: 'messages',
+  id,
+  noticeId,
+  updatedAt: 100,
+  body: 'a question',
+});
+const rowsOf = (table: typeof records | typeof pages | typeof subscriptions, { account } = user) =>
+  db.select().from(table).where(eq(table.userId, account.id));
+const storedPages = () => db.select().from(pages).where(eq(pages.userId, user.account.id));
+async function keyOfOnlyPage() {
+  const [page] = await storedPages();
+  assert(page);
+  return page.objectKey;
+}
 const bodies = async () => Object.fromEntries((await pullAll(user)).map(({ id, body }) => [id, body]));
 
 test('the later write wins in either order, and a repeat changes nothing', async () => {
@@ -77,11 +92,10 @@ test('a reader that follows simultaneous writers misses nothing', async () => {
 test('bodies and pages are encrypted, and a body moved to another user does not open', async () => {
   await user.push([notice('a', { body: 'MARKER' })]);
   await user.putPage('a', 1, 'MARKER');
-  const [[record], [page]] = [await rowsOf(records), await rowsOf(pages)];
-  expect([record.body.includes('MARKER'), (await store.get(page.objectKey)).includes('MARKER')]).toEqual([
-    false,
-    false,
-  ]);
+  const [record] = await db.select().from(records).where(eq(records.userId, user.account.id));
+  const page = await store.get(await keyOfOnlyPage());
+  assert(record);
+  expect([record.body?.includes('MARKER'), page?.includes('MARKER')]).toEqual([false, false]);
 
   const thief = await newUser(server);
   await db.insert(records).values({ ...record, userId: thief.account.id });
@@ -91,7 +105,7 @@ test('bodies and pages are encrypted, and a body moved to another user does not 
 test('deleting a notice removes its messages and pages, also those that arrive late', async () => {
   await user.push([notice('a'), message('m1', 'a'), notice('b')]);
   await user.putPage('a', 1, 'page');
-  const [{ objectKey }] = await rowsOf(pages);
+  const objectKey = await keyOfOnlyPage();
   await user.push([notice('a', { updatedAt: 200, body: null })]);
   await user.push([message('m2', 'a')]);
   expect((await user.putPage('a', 2, 'late')).status).toBe(410);
@@ -102,10 +116,11 @@ test('deleting a notice removes its messages and pages, also those that arrive l
 });
 
 test('a page that was replaced or is no longer listed leaves the store', async () => {
-  const put = (order, id) => user.putPage('a', order, id, { query: `hasAccessCode=false&pageId=${id}` });
+  const put = (order: number, id: string) =>
+    user.putPage('a', order, id, { query: `hasAccessCode=false&pageId=${id}` });
   await put(1, 'blurry');
   await put(2, 'extra');
-  const before = await rowsOf(pages);
+  const before = await storedPages();
   await put(1, 'sharp');
   await user.push([notice('a', { pageIds: ['sharp'] })]);
   expect((await user.call('GET', '/sync/pages')).body.pages).toEqual([{ noticeId: 'a', order: 1, pageId: 'sharp' }]);
@@ -120,7 +135,7 @@ test('an upload is never served as a web page', async () => {
 test('deleting the account leaves no row and no object', async () => {
   await user.push([notice('a')]);
   await user.putPage('a', 1, 'page');
-  const [{ objectKey }] = await rowsOf(pages);
+  const objectKey = await keyOfOnlyPage();
   expect((await user.call('DELETE', '/me')).status).toBe(204);
   for (const table of [records, pages, subscriptions]) expect(await rowsOf(table)).toEqual([]);
   expect(await db.select().from(users).where(eq(users.username, user.username))).toEqual([]);
@@ -129,10 +144,14 @@ test('deleting the account leaves no row and no object', async () => {
 
 test('an object that could not be removed stays listed until it can', async () => {
   await user.putPage('a', 1, 'page');
-  const [{ objectKey }] = await rowsOf(pages);
-  const tombstone = notice('a', { body: null });
+  const objectKey = await keyOfOnlyPage();
+  const tombstone = { kind: 'notices', id: 'a', updatedAt: 100, body: null } as const;
   await server.services.sync.push(user.account.id, [tombstone], { since: 0, mayAdd: true });
-  await createMedia(db, { remove: () => Promise.reject(new Error('down')) }).removeLooseSoon();
+  await createMedia(
+    db,
+    { ...store, remove: () => Promise.reject(new Error('down')) },
+    Buffer.alloc(0),
+  ).removeLooseSoon();
   expect(await db.select().from(looseObjects)).toContainEqual(expect.objectContaining({ objectKey }));
   await server.services.media.removeLoose();
   expect(await store.get(objectKey)).toBeUndefined();

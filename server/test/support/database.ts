@@ -8,16 +8,15 @@ import pg from 'pg';
 import { openDatabase } from '../../src/services/db';
 import { loadKeys } from '../../src/services/db/keys';
 import { createEmptyDatabase } from '../../src/services/db/pglite';
-import { createLimits } from '../../src/services/limits';
 
-const fromHere = (path) => fileURLToPath(new URL(path, import.meta.url));
+const fromHere = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const migrationsDir = fromHere('../../drizzle');
 /** Copying an empty database is many times quicker than creating one. */
 const TEMPLATE = fromHere('../../../node_modules/.cache/empty-database');
 /** Set by `.ci/real-stores`, to run the same tests on PostgreSQL. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function copyTemplate(dataDir) {
+async function copyTemplate(dataDir: string): Promise<undefined> {
   if (!existsSync(TEMPLATE)) {
     await mkdir(dirname(TEMPLATE), { recursive: true });
     await createEmptyDatabase(TEMPLATE).catch((error) => {
@@ -36,6 +35,9 @@ async function createPostgresDatabase() {
   return { databaseUrl: new URL(name, POSTGRES_URL).href, dataKey: randomBytes(32).toString('base64') };
 }
 
+export type TestStorage = Awaited<ReturnType<typeof testStorage>>;
+export type TestDatabase = Awaited<ReturnType<typeof testDatabase>>;
+
 /** Settings for a new, empty database and data folder. */
 export async function testStorage() {
   const dataDir = await mkdtemp(join(tmpdir(), 'notice-test-'));
@@ -51,7 +53,6 @@ export async function testDatabase() {
     ...database,
     keys,
     storage,
-    limits: createLimits(database.db, keys.counters),
     close: () => database.close().then(storage.remove),
   };
 }

@@ -74,6 +74,8 @@ export async function importDirectory(db: Db, path: string) {
       if (!row) {
         await tx.insert(attorneys).values({ ...credit, ...listing });
         counts.added++;
+      } else if (listing.asOf && row.asOf && listing.asOf < row.asOf) {
+        counts.unchanged++;
       } else if (isDeepStrictEqual(row, { ...row, ...listing, name: row.name, city: row.city })) {
         // Another spelling of the same name or city is no news, and must not replace the credit.
         counts.unchanged++;
