@@ -115,14 +115,15 @@ describe('text from the letter', () => {
     expect(place('12 Example Street, Room 4').text).toContain('12 Example Street, Room 4');
   });
 
-  test.each(['You will win your case at 12 Example Street', 'Pay at https://example.com/pay'])(
-    'is left out when it is: %s',
-    (text) => {
-      const reply = place(text);
-      expect(reply.kind).toBe('answer');
-      expect(reply.text).not.toContain(text);
-    },
-  );
+  test.each([
+    'You will win your case at 12 Example Street',
+    'Pay at https://example.com/pay',
+    'Use the password Sample-Only-7',
+  ])('is left out when it is: %s', (text) => {
+    const reply = place(text);
+    expect(reply.kind).toBe('answer');
+    expect(reply.text).not.toContain(text);
+  });
 
   test('a prediction in our own words gives way to the fixed reply', () => {
     const spoilt = { ...words, chat: { ...words.chat, travel: 'You will win your case.' } };
@@ -151,8 +152,9 @@ test('facts far longer than any letter are cut short', () => {
 });
 
 test('a pasted secret gets the credentials reply and never comes back', () => {
-  const reply = ask('When is my hearing? My password is Sample-Only-7');
+  const reply = ask('When is my hearing? Sample-Only-7');
   expect(reply.kind).toBe('no-credentials');
+  expect(reply.text).toContain(words.chat.refuse.removed);
   expect(JSON.stringify(reply)).not.toContain('Sample-Only-7');
 });
 
