@@ -1,4 +1,5 @@
 // What a worker thread can do. Everything that takes more than a moment is here, so the server's own thread stays free.
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import { ReadingError } from './errors';
 import { inspectFile, openPage } from './files';
@@ -9,11 +10,13 @@ import { checkBoxesOn } from './page/check-boxes';
 import { type Curve, shapesIn } from './page/curves';
 import { detectBand, type View } from './page/detect';
 import { wordsBeside } from './page/missed-words';
+import { readLine } from './page/read-line';
 import { recognise } from './page/recognise';
 import type { Cut } from './page/strip';
 import type { Grey } from './pixels';
 
 const [models] = await Promise.all([openModels(Piscina.workerData), loadPdfium()]);
+const oneByOne = pLimit(1);
 
 const TASKS = {
   inspect: inspectFile,
@@ -22,11 +25,8 @@ const TASKS = {
   shapes: shapesIn,
   checkBoxes: (image: Grey, curves: Curve[]) => curves.map((curve) => checkBoxesOn(image, curve)),
   wordsBeside: (image: Grey, curves: Curve[], page: Curve[]) => wordsBeside(models, image, curves, page),
-  async read(image: Grey, cuts: Cut[]) {
-    const lines = [];
-    for (const cut of cuts) lines.push(await recognise(models, image, cut));
-    return lines;
-  },
+  lines: (image: Grey, curves: Curve[]) => oneByOne.map(curves, (curve) => readLine(models, image, curve)),
+  read: (image: Grey, cuts: Cut[]) => oneByOne.map(cuts, (cut) => recognise(models, image, cut)),
 };
 
 export type Tasks = typeof TASKS;

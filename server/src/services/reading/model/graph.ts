@@ -2,6 +2,11 @@ import proto from 'onnx-proto';
 
 const { onnx } = proto;
 
+const TYPES = { Float32Array: 'FLOAT', Int8Array: 'INT8', Uint8Array: 'UINT8', Int32Array: 'INT32' } as const;
+type Numbers = Float32Array | Int8Array | Uint8Array | Int32Array;
+
+export const intsAttribute = (name: string, ints: number[]) => ({ name, type: 7, ints });
+
 export interface Tensor {
   shape: number[];
   values: Float32Array;
@@ -38,11 +43,11 @@ export class Graph {
   }
 
   /** Stores a tensor and returns its name. */
-  add({ shape, values }: { shape: number[]; values: Float32Array | Int8Array }): string {
+  add({ shape, values }: { shape: number[]; values: Numbers }): string {
     const name = `slim_${this.constants.size}`;
     this.constants.set(name, {
       dims: shape,
-      dataType: onnx.TensorProto.DataType[values instanceof Int8Array ? 'INT8' : 'FLOAT'],
+      dataType: onnx.TensorProto.DataType[TYPES[values[Symbol.toStringTag]]],
       rawData: new Uint8Array(values.buffer),
     });
     return name;
@@ -55,10 +60,7 @@ export class Graph {
     return {
       opType: 'Conv',
       input: [input, filled([channels, 1, 1, 1], factor), filled([channels], offset)],
-      attribute: [
-        { name: 'group', type: 2, i: channels },
-        { name: 'kernel_shape', type: 7, ints: [1, 1] },
-      ],
+      attribute: [{ name: 'group', type: 2, i: channels }, intsAttribute('kernel_shape', [1, 1])],
     };
   }
 
@@ -83,17 +85,20 @@ export class Graph {
     this.nodes = this.nodes.filter((node) => !nodes.includes(node));
   }
 
-  setSize(end: 'input' | 'output', axis: number, size: number) {
+  setSize(end: 'input' | 'output', axis: number, size: number | 'any') {
     const dims = this.model.graph?.[end]?.[0]?.type?.tensorType?.shape?.dim;
-    if (dims) dims[axis] = { dimValue: size };
+    if (dims) dims[axis] = size === 'any' ? {} : { dimValue: size };
   }
 
+  /** The model's file, without the nodes and tensors that its output does not need. */
   encode(): Uint8Array {
-    const used = new Set(this.nodes.flatMap(({ input }) => input));
+    const used = new Set(this.model.graph?.output?.map(({ name }) => name));
+    const isUsed = ({ output }: Node) => output.some((name) => used.has(name));
+    for (const node of this.nodes.toReversed()) if (isUsed(node)) node.input.forEach((name) => used.add(name));
     const initializer = [...this.constants]
       .filter(([name]) => used.has(name))
       .map(([name, tensor]) => ({ ...tensor, name }));
-    const graph = { ...this.model.graph, node: this.nodes, initializer, valueInfo: [] };
+    const graph = { ...this.model.graph, node: this.nodes.filter(isUsed), initializer, valueInfo: [] };
     // Before version 4 of the format, every stored tensor had to be an input too.
     return onnx.ModelProto.encode({
       ...this.model,

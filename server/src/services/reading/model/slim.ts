@@ -1,10 +1,10 @@
-import { Graph, type Node, type Tensor } from './graph';
+import { Graph, intsAttribute, type Node, type Tensor } from './graph';
 
 // PP-OCRv4 as exported spends a third of its time on steps that can be merged into its convolutions.
 // Each rewrite leaves the model's answers the same, and is skipped where the graph does not have its shape.
 
-/** The model for one grey channel, with fewer steps and, given `classes`, only those outputs. */
-export function slim(bytes: Uint8Array, classes?: number[]): Graph {
+/** The model for one grey channel, with fewer steps. */
+export function slim(bytes: Uint8Array): Graph {
   const graph = new Graph(bytes);
   takeGrey(graph);
   for (const convolution of graph.nodes.filter(({ opType }) => opType === 'Conv')) {
@@ -12,7 +12,14 @@ export function slim(bytes: Uint8Array, classes?: number[]): Graph {
     const activation = shortenHardSwish(graph, convolution);
     if (activation) mergeScalingInto(graph, activation, graph.tensor(convolution.input[1])?.shape[0] ?? 0);
   }
-  if (classes) keepClasses(graph, classes);
+  return graph;
+}
+
+/** The slimmed recogniser, for lines of any height and with only the given classes. */
+export function slimRecogniser(bytes: Uint8Array, classes: number[]): Graph {
+  const graph = slim(bytes);
+  takeAnyHeight(graph);
+  keepClasses(graph, classes);
   return graph;
 }
 
@@ -90,6 +97,17 @@ function mergeScalingInto(graph: Graph, activation: Node, channels: number) {
   // A wider convolution pads with zeros, which the offset must not reach.
   Object.assign(last, graph.scaling(activation.output[0] ?? '', channels, factor, offset));
   graph.remove(nodes.slice(0, 1));
+}
+
+/** The recogniser averages the three rows that are left of a line. It can as well average however many there are. */
+function takeAnyHeight(graph: Graph) {
+  const pool = graph.nodes.find(({ opType }) => opType === 'AveragePool');
+  if (!pool) throw new Error('The recogniser does not average its rows.');
+  const mean = { opType: 'ReduceMean', input: pool.input, output: ['row'], attribute: [intsAttribute('axes', [2])] };
+  graph.nodes.splice(graph.nodes.indexOf(pool), 0, mean);
+  pool.input = mean.output;
+  pool.attribute = ['kernel_shape', 'strides'].map((name) => intsAttribute(name, [1, 2]));
+  graph.setSize('input', 2, 'any');
 }
 
 function keepClasses(graph: Graph, classes: number[]) {

@@ -10,7 +10,6 @@ import { pageOf, type Piece } from './lines';
 import { withMissedWords } from './missed-words';
 import { levelCurve, placesForABox } from './printed-lines';
 import type { Character } from './recognise';
-import type { Cut } from './strip';
 
 /** A page that was read, with what is needed to look at it again. */
 export interface ReadPage {
@@ -24,12 +23,6 @@ export interface ReadPage {
 const TASKS_A_WORKER = 6;
 /** A dense page has about 300 lines. Far more is a pattern, not a letter. */
 const MOST_LINES = 1500;
-
-/** Room at the ends keeps a last full stop. Narrower letters would be quicker, but "2027" then reads as "207". */
-function wholeLine(curve: Curve): Cut {
-  const margin = 0.15 * curve.height;
-  return { curve, from: -margin, to: lengthOf(curve) + margin };
-}
 
 export const readPage = (pool: Pool, page: OpenedPage) =>
   'pieces' in page ? fromText(pool, page.image, page.pieces) : fromPixels(pool, page.image, page.small);
@@ -49,7 +42,7 @@ async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadP
 async function fromPixels(pool: Pool, image: Grey, small: Grey): Promise<ReadPage> {
   const curves = (await findLines(pool, image, small)).sort((a, b) => lengthOf(b) - lengthOf(a)).slice(0, MOST_LINES);
   const [characters, boxes, missed] = await Promise.all([
-    inBatches(pool, curves, (batch) => pool.run('read', image, batch.map(wholeLine)), TASKS_A_WORKER),
+    inBatches(pool, curves, (batch) => pool.run('lines', image, batch), TASKS_A_WORKER),
     inBatches(pool, curves, (batch) => pool.run('checkBoxes', image, batch), 2),
     inBatches(pool, curves, (batch) => pool.run('wordsBeside', image, batch, curves), 1),
   ]);

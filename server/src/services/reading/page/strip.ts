@@ -11,6 +11,8 @@ export interface Cut {
   tallness?: number;
   /** Above 1, letters come out wider. */
   stretch?: number;
+  /** Fewer rows make letters lower, and no narrower. */
+  rows?: number;
 }
 
 export interface Strip extends Input {
@@ -18,16 +20,19 @@ export interface Strip extends Input {
   alongAt(column: number): number;
 }
 
-export const STRIP_HEIGHT = 48;
+/** The height that the recogniser was trained on. */
+const FULL_ROWS = 48;
 /** The recogniser reads one step for this many columns. */
 export const COLUMNS_A_STEP = 8;
 const WIDEST = 6000;
 
 /** The line, straightened, with even light and full contrast. */
-export function stripOf(image: Grey, { curve, from = 0, to = lengthOf(curve), tallness = 1, stretch = 1 }: Cut): Strip {
-  const height = STRIP_HEIGHT;
+export function stripOf(image: Grey, cut: Cut): Strip {
+  const { curve, from = 0, to = lengthOf(curve), tallness = 1, stretch = 1, rows: height = FULL_ROWS } = cut;
   const scale = (curve.height * tallness) / height;
-  const steps = Math.max(2, Math.round(Math.min(WIDEST, (stretch * (to - from)) / scale) / COLUMNS_A_STEP));
+  const columns = (FULL_ROWS * stretch * (to - from)) / (curve.height * tallness);
+  const steps = Math.max(2, Math.round(Math.min(WIDEST, columns) / COLUMNS_A_STEP));
+  const rowsAbove = (height - 1) / 2;
   const width = steps * COLUMNS_A_STEP;
   const alongAt = (column: number) => from + ((to - from) * column) / width;
   const [start, end, length] = [startOf(curve), endOf(curve), lengthOf(curve)];
@@ -41,8 +46,8 @@ export function stripOf(image: Grey, { curve, from = 0, to = lengthOf(curve), ta
     const b = pointAlong(curve, alongAt((step + 1) * COLUMNS_A_STEP));
     for (let i = 0; i < COLUMNS_A_STEP; i++) {
       const column = step * COLUMNS_A_STEP + i;
-      const x = a.x + ((b.x - a.x) * (i + 0.5)) / COLUMNS_A_STEP - (downX * (height - 1)) / 2;
-      const y = a.y + ((b.y - a.y) * (i + 0.5)) / COLUMNS_A_STEP - (downY * (height - 1)) / 2;
+      const x = a.x + ((b.x - a.x) * (i + 0.5)) / COLUMNS_A_STEP - downX * rowsAbove;
+      const y = a.y + ((b.y - a.y) * (i + 0.5)) / COLUMNS_A_STEP - downY * rowsAbove;
       let brightest = 1;
       for (let row = 0; row < height; row++) {
         const value = brightnessAt(image, x + downX * row, y + downY * row);

@@ -1,0 +1,58 @@
+// Plain words read as well from a smaller strip, in half the time. Digits have no spelling to hold them together
+// ("2027" can come out as "207"), so they are read again at full size, and so is every doubtful word.
+import type { Models } from '../model/sessions';
+import type { Grey } from '../pixels';
+import { type Curve, lengthOf } from './curves';
+import { type Character, recognise } from './recognise';
+
+interface Stretch {
+  from: number;
+  to: number;
+}
+
+const QUICK = { rows: 32, stretch: 0.85 };
+const SURE = 0.75;
+
+// These are in line heights.
+/** Room at the ends keeps a last full stop. */
+const MARGIN = 0.15;
+/** Reading this much costs no more than one more run of the model. */
+const SHORT = 4;
+/** Between letters whose centres are this far apart, two readings agree on what lies to each side. */
+const CLEAR_GAP = 0.5;
+
+export async function readLine(models: Models, image: Grey, curve: Curve): Promise<Character[]> {
+  const { height } = curve;
+  const whole = { from: -MARGIN * height, to: lengthOf(curve) + MARGIN * height };
+  if (lengthOf(curve) < SHORT * height) return recognise(models, image, { curve, ...whole });
+
+  let characters = await recognise(models, image, { curve, ...whole, ...QUICK });
+  for (const { from, to } of doubtfulStretches(characters, whole, height)) {
+    const around = { from: Math.max(whole.from, from - height), to: Math.min(whole.to, to + height) };
+    const again = await recognise(models, image, { curve, ...around });
+    characters = [
+      ...characters.filter(({ along }) => along <= from),
+      ...again.filter(({ along }) => along > from && along < to),
+      ...characters.filter(({ along }) => along >= to),
+    ];
+  }
+  return characters;
+}
+
+const isDoubtful = ({ text, confidence }: Character) =>
+  /[a-z]/i.test(text) ? confidence < SURE : !/[ .,;:'’"-]/.test(text);
+
+/** The stretches to read again, each from one clear space to another. */
+export function doubtfulStretches(characters: Character[], whole: Stretch, height: number): Stretch[] {
+  const gapAt = (i: number) => (characters[i + 1]?.along ?? 0) - (characters[i - 1]?.along ?? 0);
+  const spaces = characters.filter(({ text }, i) => text === ' ' && gapAt(i) > CLEAR_GAP * height);
+  const stretches: Stretch[] = [];
+  for (const { along } of characters.filter(isDoubtful)) {
+    const from = spaces.findLast((space) => space.along < along)?.along ?? whole.from;
+    const to = spaces.find((space) => space.along > along)?.along ?? whole.to;
+    const last = stretches.at(-1);
+    if (last && from - last.to < SHORT * height) last.to = to;
+    else stretches.push({ from, to });
+  }
+  return stretches;
+}
