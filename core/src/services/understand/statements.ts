@@ -33,6 +33,9 @@ const UNREAL = cue(
   'without',
   'nothing',
 );
+const EARLIER_LETTER = cue(
+  '((issued|sent|mailed|served) (you |to you )?(a|our|the)|(response|responded|reply) to (our|the)) notice of$',
+);
 const WORDS_THAT_BIND = 5;
 
 /** Whether the match states something, rather than denying it or saying what could happen. */
@@ -42,6 +45,7 @@ export function isStated({ passage, start, end, between }: Hit): boolean {
   const justBefore = clause.trim().split(' ').slice(-WORDS_THAT_BIND).join(' ');
   return (
     !CONDITION.test(before) &&
+    !EARLIER_LETTER.test(before) &&
     !CONDITION.test(`- x ${between}`) &&
     !UNREAL.test(`${justBefore} ${between}`.replace(/\bmay +[io\d]{1,2}\b|\bno\.? ?:? ?a?\d/gi, '')) &&
     !/^[ ,]*(?:only )?(?:if|unless)\b/i.test(passage.text.slice(end))
@@ -55,5 +59,6 @@ export const isConditional = (text: string) => CONDITION.test(text);
 
 /** "A motion was granted on 2 February" is the history of a case, not what the judge now rules. */
 export const isEarlierRuling = ({ passage: { text }, start, end }: Hit) =>
-  /\b(?:was|were) (?:granted|terminated|dismissed|administratively closed)$/i.test(text.slice(start, end)) &&
-  /^ (?:on|in) (?:[A-Z][a-z]+\.? )?\d/.test(text.slice(end));
+  /\b(?:was|were) (?:granted|terminated|dismissed|administratively closed|ordered removed)$/i.test(
+    text.slice(start, end),
+  ) && /^(?: in absentia)? (?:on|in) (?:[A-Z][a-z]+\.? )?\d/.test(text.slice(end));

@@ -20,6 +20,7 @@ interface Starts {
 
 /** Mailing days, weekends and holidays put a printed due date at most this far from the plain count. */
 const SLACK_DAYS = 17;
+const WEEKEND_DAYS = 3;
 
 export interface Counted extends Findings {
   periods: Facts['periods'];
@@ -39,7 +40,7 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
   const isCountOf = (date: FoundDate, period: ActionPeriod) => {
     if (!sent || period.passage.isSmallPrint || period.anchor === 'other' || period.anchor === 'printed') return true;
     const days = daysBetween(countFrom(sent, period), date.date);
-    return starts.isSchedule && period.anchor === 'letter' ? Math.abs(days) <= 3 : days <= SLACK_DAYS;
+    return starts.isSchedule && period.anchor === 'letter' ? Math.abs(days) <= WEEKEND_DAYS : days <= SLACK_DAYS;
   };
   const rivalsOf = (period: ActionPeriod) =>
     period.anchor === 'event' ? [] : printed.filter((date) => coversPeriod(date, period));
@@ -74,7 +75,10 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
     const date = countFrom(from, period, before ? -1 : 1);
     // A period that had run out when the letter was written is part of its story.
     if (!before && date <= (starts.letterDate?.date ?? '')) continue;
-    if (printed.some((other) => other.date === date || (before && other.purpose === purpose))) continue;
+    const isPrintedCount = (other: FoundDate) =>
+      other.date === date ||
+      (before && other.purpose === purpose && Math.abs(daysBetween(date, other.date)) <= WEEKEND_DAYS);
+    if (printed.some(isPrintedCount)) continue;
     const byMail =
       ifMailed === undefined ? undefined : { amount: ifMailed, date: countFrom(from, { amount: ifMailed, unit }) };
     const sum = {

@@ -22,8 +22,9 @@ const givesDate = ({ text }: Passage) =>
   findDates(text).length > 0 || findPeriods(text).length > 0 || TO_BE_SET.test(text) || NOT_APPLICABLE.test(text);
 
 /** Where the letter announces a date to act on and none can be read: glare, a thumb or handwriting. */
-export function emptyDateSpots(letter: Letter): Spot[] {
+export function emptyDateSpots(letter: Letter, isAppealWaived: boolean): Spot[] {
   return letter.passages
+    .filter(({ text }) => !isAppealWaived || !/^appeal/i.test(text))
     .filter((passage) => !passage.isSmallPrint && !givesDate(passage))
     .filter((passage) =>
       passage.isProse ? !/[.:]$/.test(passage.text) && BREAKS_OFF.test(passage.text) : DATE_LABEL.test(passage.text),

@@ -45,7 +45,7 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
   const events = dates.filter(isEvent);
   const [looseTime] = looseTimes(letter);
   const needs = needOf(letter, cues);
-  const [emptySpot] = needs ? emptyDateSpots(letter) : [];
+  const [emptySpot] = needs ? emptyDateSpots(letter, isAppealWaived(letter)) : [];
   if (needs && !dates.some(NEEDS[needs].isMet)) {
     const besideTime = needs === 'event' && looseTime ? spotAround(looseTime.strand) : undefined;
     return [{ reason: 'date-missing', spot: emptySpot ?? besideTime ?? likelyDateSpot(letter, NEEDS[needs].lead) }];
@@ -64,13 +64,17 @@ export function doubtsAbout(dates: FoundDate[], letter: Letter, mentions: Mentio
   return untimed && (needsTime || looseTime) ? [{ reason: 'time-unreadable', spot: untimed.spot }] : [];
 }
 
+const isAppealWaived = (letter: Letter) => letter.find(APPEAL_GIVEN_UP).length > 0 && !letter.find(APPEAL_KEPT).length;
+
 /** A decision need not have a deadline, but one that speaks of a time limit does. */
 function needOf(letter: Letter, { needs, periods }: KindCues): keyof typeof NEEDS | undefined {
   if (needs === 'expiry' && letter.passages.some(({ text }) => OPEN_ENDED.test(text))) return undefined;
   if (needs !== 'appeal' && (needs || !periods)) return needs;
-  if (letter.find(APPEAL_GIVEN_UP).length && !letter.find(APPEAL_KEPT).length) return undefined;
+  if (isAppealWaived(letter)) return undefined;
   if (needs) return 'deadline';
-  const setsALimit = letter.find(SETS_A_LIMIT).some(({ passage }) => !passage.isSmallPrint && setsADuty(passage));
+  const setsALimit = letter
+    .find(SETS_A_LIMIT)
+    .some(({ passage, end }) => !passage.isSmallPrint && setsADuty(passage, end));
   return setsALimit || letter.find(RUNS_FROM_LETTER).some(({ passage }) => !passage.isSmallPrint)
     ? 'deadline'
     : undefined;

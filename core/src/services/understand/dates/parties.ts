@@ -16,7 +16,7 @@ export function isOtherPartys({ labels, passage }: Pick<Mention, 'labels' | 'pas
   if (governmentAppealed && wording.APPEALING_PARTY.test(subject)) return true;
   // "Pay the Department by" and "serve it on DHS by" name the government as the receiver.
   const actor = subject.replace(
-    /\b(?:to|with|on|by|pay|at)\s+(?:the\s+)?(?:U\.?S\.?\s+)?(?:DHS|Department|government)[\w ]*/gi,
+    /\b(?:to|with|on|upon|(?:received|required|requested|set|directed|issued|specified) by|pay|serve|at)\s+(?:the\s+)?(?:U\.?S\.?\s+)?(?:DHS|Department|government)[\w ]*/gi,
     '',
   );
   const firstParty = /\b(?:you|your|respondent|applicant|parties|party|DHS|government|department)/i.exec(actor);

@@ -34,7 +34,7 @@ const RUNS_BACK =
 const BY_MAIL = cue('(if|when|where) ~ (mail|mailed)', 'by mail', 'for mailing');
 const ENDS_STATUS = cue('parole ~ (terminates?|terminated|ends?|expires?)');
 
-/** Periods that are no deadline for the holder: standing rules, the agency's own pace, and the past. */
+/** Periods that are no deadline for the holder: standing rules, and the agency's own pace. */
 const NO_DEADLINE = cue(
   '(you|respondent|he|she) (move|moves|change|changes)',
   '(change|changes|changing) (of|in|to|your) ~ address',
@@ -43,14 +43,18 @@ const NO_DEADLINE = cue(
   '(we|uscis|office|it|court|board) (will|should|usually|normally|generally|expects? to) (mail|send|issue|notify|decide|contact|schedule|make|take|resume|review)',
   'you (should|will) (receive|get|hear)',
   '(uscis|we) (had|has|have|does|do) not (made|make|decided?)',
-  '(were|was) (given|granted|allowed|afforded|advised|due (on|by|within|in|no later|not later|#)|required|issued|sent|notified|told)',
-  '(gave|allowed|advised|notified|informed|afforded|asked) you',
-  '(you|petitioner|applicant) (did not|failed to|had)',
   '(should|if) you (miss|fail to appear|do not appear)',
   '(not|never) (received?|filed|submitted) within ~ (was|were)',
   'been (pending|more than)|imprisonment|prison|barred|bar|ineligible for',
   '(arrival|arriving|coming|entry|entering) ~ (united states|country)',
 );
+
+const RECALLS = cue(
+  '(were|was) (given|granted|allowed|afforded|advised|due (on|by|within|in|no later|not later|#)|required|issued|sent|notified|told)',
+  '(gave|allowed|advised|notified|informed|afforded|asked) you',
+  '(you|petitioner|applicant) (did not|failed to|had)',
+);
+const STILL_OPEN = cue('must|(you|petitioner|applicant|respondent) (now )?(may|have|has)');
 
 const IMPERATIVE = '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)';
 const LOOKS_AHEAD = cue(
@@ -66,8 +70,12 @@ const BINDS = cue(
 );
 
 /** A decision also recites time limits that have run, in its history and its citations. */
-export const setsADuty = ({ text, isProse }: Passage) =>
-  !NO_DEADLINE.test(text) && !/^See /.test(text) && (!isProse || LOOKS_AHEAD.test(text));
+export const setsADuty = ({ text, isProse }: Passage, end: number) =>
+  lastCue({ past: RECALLS, open: STILL_OPEN }, text.slice(0, end).replace(/ that (?:you|your|a|the)\b.*/, '')) !==
+    'past' &&
+  !NO_DEADLINE.test(text) &&
+  !/^See /.test(text) &&
+  (!isProse || LOOKS_AHEAD.test(text));
 
 export function periodsOf(letter: Letter): ActionPeriod[] {
   const periods = letter.passages.flatMap((passage) => {
@@ -76,7 +84,7 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       const before = passage.text.slice(0, period.start);
       const after = passage.text.slice(period.end);
       if (!OPENS_PERIOD.test(before) && !RUNS_FROM.test(after) && !RUNS_BACK.test(after)) return [];
-      if (!setsADuty(passage) || isOtherPartys({ labels: [before], passage }, letter)) return [];
+      if (!setsADuty(passage, period.end) || isOtherPartys({ labels: [before], passage }, letter)) return [];
       // "30 days (33 days if mailed) from the date of this letter" names its start once, after both.
       const last = printed.slice(i).findLast((other) => other.start - period.end < 60) ?? period;
       const anchor = anchorOf(RUNS_FROM.test(after) || RUNS_BACK.test(after) ? after : passage.text.slice(last.end));

@@ -1,9 +1,10 @@
 import { lastCue } from '../../../utils/cue';
+import { isConditional } from '../statements';
 import { laterCallOff } from './called-off';
 import type { Mention } from './mentions';
 import type { Role, Setting } from './roles';
 import type { FoundTime } from './times';
-import { CALLS_FOR, CURRENT, EVENTS, KEPT_AFTER, KEPT_BEFORE, NAMED_ABOVE, REPLACES } from './wording';
+import { CALLS_FOR, CALLS_OFF_BELOW, CURRENT, EVENTS, KEPT_AFTER, KEPT_BEFORE, NAMED_ABOVE, REPLACES } from './wording';
 
 export interface Placed {
   mention: Mention;
@@ -15,7 +16,7 @@ export interface Placed {
 export function settleRoles(placed: Placed[], setting: Setting) {
   dropOtherExpiries(placed);
   shareRolesOfOneDay(placed);
-  callOffTheOneAbove(placed, setting);
+  callOffTheOneShown(placed, setting);
   dropBorrowedTimes(placed);
   retireReplaced(placed, setting);
   passOverDaysThatFellThrough(placed, setting);
@@ -46,10 +47,19 @@ function shareRolesOfOneDay(placed: Placed[]) {
   }
 }
 
-/** "The hearing shown above is vacated", where the letter has shown only one. */
-function callOffTheOneAbove(placed: Placed[], { letter }: Setting) {
+/** "The hearing shown above is vacated" or "the following hearing is cancelled", where the letter shows only one. */
+function callOffTheOneShown(placed: Placed[], { letter }: Setting) {
   const [only, other] = placed.filter(({ role, time }) => role === 'event' || (role === 'cancelled' && time));
-  if (only && !other && NAMED_ABOVE.test(laterCallOff(only.mention, letter)?.text ?? '')) only.role = 'cancelled';
+  if (!only || other) return;
+  const isAnnounced = letter
+    .find(CALLS_OFF_BELOW)
+    .some(
+      ({ passage }) =>
+        passage.index < only.mention.passage.index &&
+        !isConditional(passage.text) &&
+        !CURRENT.test(`${passage.text} ${labelsOf(only)}`),
+    );
+  if (isAnnounced || NAMED_ABOVE.test(laterCallOff(only.mention, letter)?.text ?? '')) only.role = 'cancelled';
 }
 
 /** One printed time belongs to one day. Where two appointments claim it, neither gets it. */

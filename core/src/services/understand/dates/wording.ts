@@ -123,6 +123,10 @@ export const NAMED_ABOVE = cue(
   'above (referenced |listed )?(hearing|interview|appointment|ceremony)',
   '^(that|said) (hearing|interview|appointment|ceremony|date)',
 );
+export const CALLS_OFF_BELOW = cue(
+  '(following (hearing|interview|appointment|ceremony)|(hearing|interview|appointment|ceremony) (shown |listed |described |named |identified )?below) (has been|is|was) (hereby )?(cancell?ed|vacated|postponed|(taken|removed) (off|from))',
+  '(cancell?ed|vacated) the following (hearing|interview|appointment|ceremony)',
+);
 /** An old date that still holds. */
 export const KEPT_BEFORE = cue(
   '(appear|attend|report|proceeds?|forward|held|place|due) ~ as (previously|originally)',

@@ -1,5 +1,6 @@
 import { cue, squash } from '../../../utils/cue';
 import { occursWithSlips } from '../../../utils/near-match';
+import { findDates } from '../dates/parse-date';
 import type { Letter, Passage } from '../layout/letter';
 import { neighbour, valuePlaces } from '../layout/neighbours';
 
@@ -21,7 +22,7 @@ const TYPE_LABEL =
 /** "Receipt: IOE0912345678" is a label and its value. */
 const NUMBERED_FIELD = /^\w+ ?: ?[A-Z]{0,3}[\dO -]{8,}$/;
 const LISTS_OTHER_PAPERS = cue(
-  '^(enclosures?|encl|enclosed|attachments?|cc|see|document)',
+  '^(enclosures?|encl|enclosed|attachments?|cc|see|document|(a )?cop(y|ies) of|bring)',
   '^(if|what|how|why|when|this is not|not a)',
 );
 
@@ -40,27 +41,41 @@ export function headingsOf(letter: Letter): Heading[] {
     if (passage.isProse || LISTS_OTHER_PAPERS.test(passage.text)) return [];
     const label = TYPE_LABEL.exec(passage.text)?.[0];
     if (label !== undefined) {
-      const value = passage.text.slice(label.length) || valuePlaces(letter, passage)[0]?.text;
-      return value ? [{ letters: squash(value), weight: 1 }] : [];
+      const place = label.length < passage.text.length ? passage : valuePlaces(letter, passage)[0];
+      const texts = place ? [place.text, ...wrapped(letter, place)] : [];
+      return texts.map((text) => ({ letters: squash(text.slice(place === passage ? label.length : 0)), weight: 1 }));
     }
     const isAtTop = passage.page === firstPage && passage.index < bodyStart;
     const weight = (isAtTop ? 0.8 : 0.4) + (standsOut(passage) ? 0.2 : 0);
     // Tables print their labels small: "Receipt" there heads a number, not the letter.
     if (
       (passage.isItem && !passage.isTicked) ||
+      labelsADate(letter, passage) ||
       (!passage.text.includes(' ') && (passage.size < 0.9 || !standsOut(passage)))
     )
       return [];
     // "Denial - Form I-485" holds a title of its own before the dash.
     const parts = NUMBERED_FIELD.test(passage.text) ? [] : passage.text.split(/ ?[|:(–—] ?| - /);
-    const below = neighbour(letter, passage, 'below');
-    const wrapped =
-      below && !below.isProse && Math.abs(below.size / passage.size - 1) < 0.3 ? [`${passage.text} ${below.text}`] : [];
-    return [passage.text, ...(parts.length > 1 ? parts : []), ...wrapped].map((text) => ({
+    return [passage.text, ...(parts.length > 1 ? parts : []), ...wrapped(letter, passage)].map((text) => ({
       letters: squash(text),
       weight,
     }));
   });
+}
+
+/** The heading with the line under it, if it can run on into that line. */
+function wrapped(letter: Letter, passage: Passage): string[] {
+  const below = neighbour(letter, passage, 'below');
+  return below && !below.isProse && !LISTS_OTHER_PAPERS.test(below.text) && Math.abs(below.size / passage.size - 1) < 0.3
+    ? [`${passage.text} ${below.text}`]
+    : [];
+}
+
+/** In a row of fields, a small heading over a bare date tells what happened on that day. */
+function labelsADate(letter: Letter, passage: Passage): boolean {
+  if (passage.size > 0.9 || !neighbour(letter, passage, 'left')) return false;
+  const below = neighbour(letter, passage, 'below')?.text ?? '';
+  return findDates(below).some(({ start, end }) => end - start === below.length);
 }
 
 const standsOut = ({ size, text }: Passage) => size > 1.12 || text === text.toUpperCase();

@@ -12,10 +12,14 @@ const ENDS_OPEN =
   /(?:^|[\s,])(?:on|at|by|before|until|of|to|than|for|from|the|a|an|and|or|is|was|in|your|through)[\s_]*$/;
 const LABEL_ENDS_OPEN = / (?:OF|AND|FOR|TO|THE|OR)$/;
 const ENDS_INSIDE_DATE = /(?:day,|\b(?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?(?: \d\d?,?)?)$/;
-const STARTS_LOWER_CASE = /^[\s_]*[a-z]{2,}(?![\w.]*[@/.]\w)/;
+const STARTS_LOWER_CASE = /^[\s_]*[a-z] ?[a-z]+(?![\w.]*[@/.]\w)/;
 const STARTS_ITEM =
   /^(?:[•·▪●○◦*–—-]\s?|[☒☐⍰]|\(?\d{1,2}[.)]\s(?!(?:calendar |business |working )?(?:day|week|month|year)s?\b)|\(?[a-z]\)\s)/;
 const STARTS_LABEL = /^[A-Z][\w#/.-]*(?: [\w#/.()-]+){0,3} ?:(?!\d)/;
+const ONLY_LABEL = /^[A-Z][A-Za-z#/-]*(?: (?:[A-Z][A-Za-z#/-]*|of|and)){0,3}$/;
+/** Paper forms name a blank underneath it. */
+const CAPTION = /^\((?:date|time|place|name|signature|title|address|location|city|complete address)\b[^()\d]*\)$/i;
+const RUNNING_WORDS = /(?:^| )(?:at|on|to|the|in) /;
 const ONLY_MARKER = /^(?:[•·▪●○◦*–—☒☐⍰-]|\(?\w{1,2}[.)])$/;
 const STARTS_MARK = /^[☒☐⍰]/;
 /** Fewer characters than this fill no line of running text. */
@@ -74,6 +78,8 @@ function readsOn(group: Cell[], cell: Cell): boolean {
   const gap = (cell.box.x - rightOf(left.box)) / cell.box.height;
   if (ONLY_MARKER.test(left.text)) return gap < 5;
   if (STARTS_MARK.test(cell.text)) return gap < 6;
+  // Two blanks of one sentence, side by side.
+  if (gap < 2.5 && RUNNING_WORDS.test(left.text) && cell.text.includes(',') && ENDS_OPEN.test(cell.text)) return true;
   // Two column headings can look like a sentence: "Admit until", "Visa issued".
   const isHeading = /^[A-Z]\S*(?: \S+){0,2}$/.test(left.text) && group.length === 1 && !/\d/.test(cell.text);
   return (
@@ -86,7 +92,7 @@ function readsOn(group: Cell[], cell: Cell): boolean {
 function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   const height = Math.min(above.box.height, below.box.height);
   const gap = (below.box.y - bottomOf(above.box)) / height;
-  if (gap > 1.1 || startsItem(below.text)) return false;
+  if (gap > 1.1 || startsItem(below.text) || CAPTION.test(below.text)) return false;
   if (ENDS_OPEN.test(above.text) || STARTS_LOWER_CASE.test(below.text)) return true;
   if (LABEL_ENDS_OPEN.test(above.text) && gap < 0.6 && !/\d/.test(below.text)) return true;
   if (ENDS_INSIDE_DATE.test(above.text) && /^(?:\d|[A-Z][a-z]+\.? \d)/.test(below.text)) return true;
@@ -95,6 +101,8 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   if (
     (/^\d/.test(above.text) && /^\d/.test(below.text)) ||
     STARTS_LABEL.test(below.text) ||
+    (ONLY_LABEL.test(below.text) &&
+      nearby.some(({ box, text }) => inSameRow(box, below.box) && ONLY_LABEL.test(text))) ||
     below.box.x - above.box.x > 4 * height
   )
     return false;

@@ -75,6 +75,7 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
     const [pageLeft = 0, pageTop = 0] = floats();
     const pieces: Piece[] = [];
     let unmapped = 0;
+    let lastMiddle = 0;
     for (const i of indexes(count)) {
       const raw = String.fromCodePoint(call('Text_GetUnicode', text, i));
       // PDFium invents spaces and line ends; the gaps below decide those.
@@ -89,7 +90,8 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
         middle: (pageTop - (top + bottom) / 2) * scale,
         height: (top - bottom) * scale,
       };
-      addCharacter(pieces, GLYPHS[raw] ?? raw.normalize('NFKC'), box);
+      addCharacter(pieces, GLYPHS[raw] ?? raw.normalize('NFKC'), box, box.middle - lastMiddle);
+      lastMiddle = box.middle;
     }
     // Text with no known letters, set sideways, or drawn as outlines is there only for the eye.
     return unmapped > count / 10 || (count < 30 && objects.length > 0) ? undefined : pieces;
@@ -98,13 +100,14 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
   }
 }
 
-function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>) {
+/** `drop` is measured from the character before, so that the line of a tilted stamp stays whole. */
+function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>, drop: number) {
   const piece = pieces.at(-1);
   const gap = piece ? (box.left - piece.right) / piece.height : Infinity;
   // A typewriter font's space is as wide as its letters, which can be wider than some fonts say that they are tall.
   const widestGap =
     piece?.glyphs.at(-1)?.text === ' ' ? Math.max(0.9, (1.1 * (box.right - box.left)) / piece.height) : 0.9;
-  const continues = piece && Math.abs(piece.middle - box.middle) < 0.4 * piece.height && gap > -1.5 && gap < widestGap;
+  const continues = piece && Math.abs(drop) < 0.4 * piece.height && gap > -1.5 && gap < widestGap;
   const glyph = { text, confidence: 1, x: (box.left + box.right) / 2 };
   if (/\s/.test(text)) {
     if (continues) piece.glyphs.push({ ...glyph, text: ' ' });
