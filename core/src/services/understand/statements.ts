@@ -14,7 +14,7 @@ const CONDITION = cue(
   '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
   '(when|once|as soon as) (it|one|they)',
   '^(after|before) (you|your)',
-  '(anyone|someone|people|those|persons?|aliens?|applicants?|respondents?) (who|that|whose)',
+  '(anyone|someone|people|those|persons?|aliens?|applicants|respondents|(a|an|any|each|every) (applicant|respondent)) (who|that|whose)',
   '^(a person|an alien|anyone|someone|any)',
 );
 const UNREAL = cue(

@@ -3,7 +3,7 @@ import type { Doubt } from '../../../utils/facts';
 import { unique } from '../../../utils/lists';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
-import { isConditional } from '../statements';
+import { isConditional, statementsOf } from '../statements';
 import { laterCallOff, refusesARequest } from './called-off';
 import { spotAround } from './gaps';
 import type { Mention } from './mentions';
@@ -11,6 +11,11 @@ import type { FoundDate } from './printed';
 import { CALLS_FOR, CALLS_SOMETHING_OFF, CURRENT, EVENTS } from './wording';
 
 const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
+const SETS_SEVERAL = cue(
+  '(both|two|two separate) (appointments|hearings|visits)',
+  '(attend|keep|appear at|appear for|come to) both',
+  '(for|at|to) each appointment',
+);
 const STANDS = cue('remains?|stands|unchanged|still|not (changed|affected)');
 /** How many passages above a date the words that announce it can stand. */
 const HEADING_REACH = 3;
@@ -22,7 +27,9 @@ export function conflictsAmong(
   { letter, mentions, cues }: { letter: Letter; mentions: Mention[]; cues: KindCues },
 ): Doubt[] {
   // Two days for one hearing: one of them was moved, and the letter's words did not say which.
-  if (unique(events.map(({ role }) => role)).length < events.length)
+  const areBothSet =
+    events.length === 2 && statementsOf(letter, SETS_SEVERAL).some(({ passage }) => !passage.isSmallPrint);
+  if (unique(events.map(({ role }) => role)).length < events.length && !areBothSet)
     return [{ reason: 'date-conflict', spot: events[1]?.spot }];
   const isNew = ({ date, labels, passage }: Mention) =>
     events.some((event) => event.date === date) &&

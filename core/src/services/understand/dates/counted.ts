@@ -43,7 +43,7 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
     return starts.isSchedule && period.anchor === 'letter' ? Math.abs(days) <= WEEKEND_DAYS : days <= SLACK_DAYS;
   };
   const rivalsOf = (period: ActionPeriod) =>
-    period.anchor === 'event' ? [] : printed.filter((date) => coversPeriod(date, period));
+    period.anchor === 'event' ? [] : printed.filter((date) => coversPeriod(date, period, sent));
   const open = periods.filter((period) => !rivalsOf(period).some((date) => isCountOf(date, period)));
   // Of several periods for one purpose (30 days to reconsider, 90 to reopen), the shortest is the date to act by.
   const isShortest = (period: ActionPeriod) =>
@@ -100,10 +100,17 @@ const matterOf = (purpose: FoundDate['purpose']) =>
   purpose === 'pay' || purpose === 'depart' || purpose === 'status-ends' ? purpose : 'answer';
 const isSameMatter = (a: ActionPeriod, b: ActionPeriod) =>
   a.anchor !== 'event' && matterOf(a.purpose) === matterOf(b.purpose);
-const coversPeriod = (date: FoundDate, period: ActionPeriod) =>
-  !date.purpose ||
-  matterOf(date.purpose) === matterOf(period.purpose) ||
-  (date.purpose === 'pay' && period.purpose !== 'appeal');
+
+function coversPeriod({ date, purpose }: FoundDate, period: ActionPeriod, sent: Day | undefined): boolean {
+  if (purpose)
+    return (
+      matterOf(purpose) === matterOf(period.purpose) ||
+      (purpose === 'pay' && period.purpose !== 'appeal' && period.purpose !== 'depart')
+    );
+  // The time to leave or to appeal is too grave to be taken for some other duty's date.
+  const isGrave = period.purpose === 'depart' || period.purpose === 'appeal';
+  return !isGrave || !sent || Math.abs(daysBetween(countFrom(sent, period), date)) <= SLACK_DAYS;
+}
 
 const DAYS_IN = { days: 1, 'business-days': 1.4, months: 30, years: 365 };
 /** A period in the letter's own text, with a start that can be counted from, comes before any other. */

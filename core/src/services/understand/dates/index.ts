@@ -43,7 +43,7 @@ const REASONED: KindId[] = ['uscis-appeal-decision', 'bia-decision'];
 const SPEAKS_TO_HOLDER = cue(
   'you|your',
   '(this|the attached|the enclosed) (decision|order|notice|letter)',
-  'further order',
+  'further order|court of appeals|(petition for|judicial) review',
 );
 
 export async function datesOf(

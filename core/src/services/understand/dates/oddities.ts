@@ -31,6 +31,8 @@ export function oddities(
     ...(cues.periods || cues.needs
       ? []
       : deadlines.filter((date) => !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)))),
+    // Only a court sets one day after another to answer by. Elsewhere, one of the two has been replaced.
+    ...(cues.senders.includes('uscis') ? deadlines.filter(({ purpose }) => purpose !== 'pay').slice(1) : []),
     // A printed day was set aside as old, and only a sum took its place.
     ...(cues.needs === 'deadline' && deadlines.every(({ sum }) => sum)
       ? dates.filter(

@@ -57,7 +57,7 @@ const SPELLINGS = [
   `(?<![0-9-])(?<month>[0-9]{1,2}) ?(?<mark>[-.]) ?(?<day>${DIGIT}{1,2}) ?\\k<mark> ?(?<year>${YEAR})${NO_MORE_DIGITS}`,
   `(?<![\\w(-])(?<month>[0-9]{1,2})-(?<day>[0-9]{1,2})-(?<year>[23][0-9])(?![\\w-])`,
   `${WORD_START}${MONTH}[ -]{0,3}(?:the )?${DAY}[ ,.-]{0,3}(?<year>${YEAR})(?![0-9])`,
-  `(?<![0-9])(?<day>[0-9]${DIGIT}?|(?<![a-z])${DIGIT}[0-9])(?: ?(?:st|nd|rd|th))?(?: ?day)?(?: ?of)?[ /-]{0,2}${MONTH}[ ,/-]{0,3}(?<year>${YEAR})(?![0-9])`,
+  `(?<![0-9])(?<day>[1-3] [0-9](?= ?(?:st|nd|rd|th))|[0-9]${DIGIT}?|(?<![a-z])(?:${DIGIT}[0-9]|[lI]{1,2}(?=st|th)))(?: ?(?:st|nd|rd|th))?(?: ?day)?(?: ?of)?[ /-]{0,2}${MONTH}[ ,/-]{0,3}(?<year>${YEAR})(?![0-9])`,
   `(?<![0-9])(?<day>[0-9]{1,2})(?<mark>[-/]?)${MONTH}\\k<mark>(?<year>[0-9]{2})${NO_MORE_DIGITS}`,
   `(?<![0-9])(?<year>${YEAR})[ /-]{0,2}${MONTH}[ /-]{0,2}(?<day>${DIGIT}{2}|[0-9])${NO_MORE_DIGITS}`,
 ].map((source) => new RegExp(source, 'gi'));

@@ -54,7 +54,9 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
     isPast(
       date,
       setting,
-      lead === 'deadline' || (lead === 'event' && setting.cues.event !== undefined) || isExpected,
+      isExpected ||
+        ((lead === 'deadline' || (lead === 'event' && setting.cues.event !== undefined)) &&
+          !wording.TELLS_THE_PAST.test(passage.text.slice(0, mention.start))),
     ) ||
     (wording.LEADS.history.test(before) && SERVED.test(before))
   )

@@ -14,13 +14,22 @@ export type Verify = (
 const WHEN_CONFIRMED = 0.6;
 const WHEN_ALONE = 0.9;
 
+/** In "1 2/05/2027" the space may be a misreading. A second reading of only "2/05/2027" would never show it. */
+function mayHaveLostADigit(...[{ text, sources }, value, valuesIn]: Parameters<Verify>): boolean {
+  const [first, last] = [sources[0], sources.at(-1)];
+  const before = /(?:^|[^\d,./:-])(\d) $/.exec(first?.cell.text.slice(0, first.index) ?? '')?.[1];
+  const after = /^ (\d)(?![\d:/])/.exec(last?.cell.text.slice(last.index + 1) ?? '')?.[1];
+  const rivals = [before && /^\d/.test(text) && before + text, after && /\d$/.test(text) && text + after];
+  return rivals.some((rival) => rival && valuesIn(rival).some((other) => other && other !== value));
+}
+
 export function verifierFor(pages: Page[], lens?: Lens): Verify {
   return async (strand, value, valuesIn) => {
     const spots = spotsOf(strand);
     const page = pages.find(({ number }) => number === spots[0]?.page);
     if (!page || page.source === 'text') return true;
     const weakest = weakestOf(strand);
-    if (weakest < WHEN_CONFIRMED) return false;
+    if (weakest < WHEN_CONFIRMED || mayHaveLostADigit(strand, value, valuesIn)) return false;
 
     // A value that wraps has a spot on each line; each way of reading gives one text for each.
     const parts = lens ? await Promise.all(spots.map((spot) => lens.readAgain(spot))) : [];

@@ -80,6 +80,11 @@ export const RECITES = cue(
   'lease|contract|insurance|licen(s|c)e|itinerary',
 );
 
+export const TELLS_THE_PAST = cue(
+  '(was|were) (admitted|paroled|interviewed|released)',
+  '^(following|after|at) (your|the) (interview|hearing)',
+);
+
 export const FORMER = cue(
   'previously|originally|formerly|^(as )?(previous|original|earlier|former|prior|old)|earlier (set|scheduled)',
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
@@ -89,7 +94,7 @@ export const FORMER = cue(
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
-  '(told|asked) you to',
+  '(told|asked) you to|(gave|allowed) you',
   'to (reschedule|move|postpone|continue|change|advance) (your|the) ~ (of|on|(set|scheduled) for)$',
   '(notice|letter) (which|that) set',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
@@ -100,12 +105,15 @@ export const ONCE_SET_FOR = cue(
   '(rescheduled|moved|changed|reset|postponed|cancell?ed) (your|the) ~ (scheduled|set|booked) (for|on)$',
 );
 export const CURRENT = cue(
-  'new|now|instead( on)?$|revised|amended|replacement|next|(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
+  'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place|revised|amended|replacement|next|(moved|changed|rescheduled|rebooked|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
   '^to$',
 );
-export const REPLACES = cue('new|now|instead( on)?$');
+export const REPLACES = cue(
+  'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place',
+  '(is|been) (moved|rescheduled|rebooked|reset) (to|for)$',
+);
 export const CALLED_OFF = cue(
-  '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
+  '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
   'no (hearing|interview) will (be held|take place)|had to be (moved|cancell?ed|postponed)',
@@ -191,6 +199,9 @@ export const PARTIES = {
 };
 export const ONLY_A_PARTY = cue(
   '^(the )?(dhs|government|department( of homeland security)?|respondents?|both parties)$',
+);
+export const PARTY_HEADING = cue(
+  '^(the )?(dhs|government|department( of homeland security)?)( s)? ((shall|must|will|is to|to) (file|submit)( the following)?|filings?|deadlines?)$',
 );
 export const OPPOSING_PARTY = cue('opposing party|appellee');
 export const APPEALING_PARTY = cue('appealing party|appellant');

@@ -66,7 +66,10 @@ export function headingsOf(letter: Letter): Heading[] {
 /** The heading with the line under it, if it can run on into that line. */
 function wrapped(letter: Letter, passage: Passage): string[] {
   const below = neighbour(letter, passage, 'below');
-  return below && !below.isProse && !LISTS_OTHER_PAPERS.test(below.text) && Math.abs(below.size / passage.size - 1) < 0.3
+  return below &&
+    !below.isProse &&
+    !LISTS_OTHER_PAPERS.test(below.text) &&
+    Math.abs(below.size / passage.size - 1) < 0.3
     ? [`${passage.text} ${below.text}`]
     : [];
 }

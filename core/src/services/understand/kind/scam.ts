@@ -12,7 +12,7 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
     '(pay|send|sent|payment|paid) ~ (by|via|through|using) paypal',
   ),
   'pay-a-person': cue(
-    '(payable|made out|pay|paid|send|sent|wire|wired|transfer) ~ to (officer|agent|mr|mrs|ms|our agent|my|the personal)',
+    '(payable|made out|pay|paid|send|sent|wire|wired|transfer) ~ to (officer|agent|mr|mrs|ms|our agent|my (own|personal|bank|account)|the personal)',
     'personal (bank )?account of',
     '(pay|payment) ~ (over the phone|by (tele)?phone)',
   ),
@@ -34,7 +34,8 @@ const SECRECY_ORDER = cue('do not (tell|contact|discuss|inform|consult|call) ~ (
 const WARNS_OF_SCAMS = cue(
   'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|is (a )?fraud',
   '^(anyone|if (anyone|someone))',
-  'report (it|them)',
+  'report (it|them)|hang up|(be|is) (suspicious|wary)|pretend(s|ing)?|posing',
+  '(callers?|anyone|anybody|someone|somebody|people|persons?|messages?|calls?|e mails?) (who|that|asking|demanding|claiming)',
 );
 const DISOWNS = cue(
   'n?ever|not|nobody|no one|cannot|nor|no (officer|employee|official)',

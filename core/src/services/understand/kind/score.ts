@@ -81,7 +81,7 @@ const isCalledBy = (letter: Letter, { word }: KindCues) =>
     .find(word)
     .some(
       ({ passage: { text, isProse, isSmallPrint }, start, end }) =>
-        !isSmallPrint && (!isProse || /^[A-Z]{4}/.test(text.slice(start, end)) || /\d:\d\d/.test(text)),
+        !isSmallPrint && (!isProse || /(?:[A-Z].?){4}/.test(text.slice(start, end)) || /\d:\d\d/.test(text)),
     );
 
 function senderPoints(cues: KindCues, { sender }: Clues): number {

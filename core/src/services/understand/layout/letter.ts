@@ -53,7 +53,8 @@ const SENTENCE_END =
 const LONGEST_SENTENCE = /[^]{1,1000}/g;
 /** A small letter after a full stop, except those whose capital looks the same in a photo. */
 const GOES_ON = /^[a-z]|^ (?:[abd-kmnqrty]|within|which|or |until)/;
-const SMALL_PRINT = 0.88;
+/** Capitals are taken to be wide, so those of a typewriter seem smaller than they are. */
+const smallPrintLimit = (text: string) => (/[a-z]{3}/.test(text) ? 0.88 : 0.68);
 
 export function layOut(pages: Page[]): Letter {
   const passages: Passage[] = [];
@@ -87,7 +88,7 @@ export function layOut(pages: Page[]): Letter {
           depth: (box.y - area.y) / pageHeight,
           size,
           isProse,
-          isSmallPrint: isProse && size < SMALL_PRINT && !whole.text.startsWith(MARK.ticked),
+          isSmallPrint: isProse && size < smallPrintLimit(sentence.text) && !whole.text.startsWith(MARK.ticked),
           isItem: i === 0 && startsItem(whole.text),
           isTicked: chosen.ticked,
         });

@@ -19,9 +19,9 @@ const STARTS_LABEL = /^[A-Z][\w#/.-]*(?: [\w#/.()-]+){0,3} ?:(?!\d)/;
 const ONLY_LABEL = /^[A-Z][A-Za-z#/-]*(?: (?:[A-Z][A-Za-z#/-]*|of|and)){0,3}$/;
 /** Paper forms name a blank underneath it. */
 const CAPTION = /^\((?:date|time|place|name|signature|title|address|location|city|complete address)\b[^()\d]*\)$/i;
-const RUNNING_WORDS = /(?:^| )(?:at|on|to|the|in) /;
 const ONLY_MARKER = /^(?:[•·▪●○◦*–—☒☐⍰-]|\(?\w{1,2}[.)])$/;
 const STARTS_MARK = /^[☒☐⍰]/;
+const STARTS_OUTCOME = /^[☒☐⍰] *(?:granted|denied)\b/i;
 /** Fewer characters than this fill no line of running text. */
 const FULL_LINE = 42;
 
@@ -29,7 +29,7 @@ export const startsItem = (text: string) => STARTS_ITEM.test(text);
 
 /** Groups a page's cells into paragraphs, from the top down. A label or a table cell is a paragraph of its own. */
 export function paragraphsOf(cells: Cell[]): Strand[] {
-  const runs = rowsOf(cells).flatMap(runsOf);
+  const runs = rowsOf(cells).flatMap((row, i, rows) => runsOf(row, rows[i - 1] ?? []));
   const paragraphs: Run[][] = [];
   const endingIn = new Map<Run, Run[]>();
   runs.forEach((run, i) => {
@@ -62,14 +62,21 @@ function rowsOf(cells: Cell[]): Cell[][] {
 const liesUnder = (lower: Box, upper: Box) =>
   Math.min(rightOf(lower), rightOf(upper)) - Math.max(lower.x, upper.x) > 2 * lower.height;
 
-function runsOf(row: Cell[]): Run[] {
+function runsOf(row: Cell[], rowAbove: Cell[]): Run[] {
   const groups: Cell[][] = [];
   for (const cell of row) {
     const group = groups.at(-1);
-    if (group && readsOn(group, cell)) group.push(cell);
+    if (group && readsOn(group, cell) && !opensColumn(cell, group, rowAbove)) group.push(cell);
     else groups.push([cell]);
   }
   return groups.map((group) => ({ ...joinStrands(group.map(strandOf)), box: unionOf(group.map(({ box }) => box)) }));
+}
+
+/** A second column starts at the same place in each row, after a gutter. */
+function opensColumn({ box }: Cell, left: Cell[], rowAbove: Cell[]): boolean {
+  const isAfterGutter = (before: Cell | undefined) => before !== undefined && box.x - rightOf(before.box) > box.height;
+  const twin = rowAbove.findIndex((cell) => Math.abs(cell.box.x - box.x) < 0.3 * box.height);
+  return isAfterGutter(left.at(-1)) && isAfterGutter(rowAbove[twin - 1]);
 }
 
 function readsOn(group: Cell[], cell: Cell): boolean {
@@ -77,9 +84,7 @@ function readsOn(group: Cell[], cell: Cell): boolean {
   if (!left) return false;
   const gap = (cell.box.x - rightOf(left.box)) / cell.box.height;
   if (ONLY_MARKER.test(left.text)) return gap < 5;
-  if (STARTS_MARK.test(cell.text)) return gap < 6;
-  // Two blanks of one sentence, side by side.
-  if (gap < 2.5 && RUNNING_WORDS.test(left.text) && cell.text.includes(',') && ENDS_OPEN.test(cell.text)) return true;
+  if (STARTS_MARK.test(cell.text)) return gap < 6 || STARTS_OUTCOME.test(cell.text);
   // Two column headings can look like a sentence: "Admit until", "Visa issued".
   const isHeading = /^[A-Z]\S*(?: \S+){0,2}$/.test(left.text) && group.length === 1 && !/\d/.test(cell.text);
   return (
@@ -101,8 +106,7 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   if (
     (/^\d/.test(above.text) && /^\d/.test(below.text)) ||
     STARTS_LABEL.test(below.text) ||
-    (ONLY_LABEL.test(below.text) &&
-      nearby.some(({ box, text }) => inSameRow(box, below.box) && ONLY_LABEL.test(text))) ||
+    nearby.some(({ box, text }) => inSameRow(box, below.box) && ONLY_LABEL.test(text)) ||
     below.box.x - above.box.x > 4 * height
   )
     return false;

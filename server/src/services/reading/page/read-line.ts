@@ -12,6 +12,7 @@ interface Stretch {
 
 const QUICK = { rows: 32, stretch: 0.85 };
 const SURE = 0.75;
+const WIDEST_STRETCH = 1.4;
 
 // These are in line heights.
 /** Room at the ends keeps a last full stop. */
@@ -20,6 +21,8 @@ const MARGIN = 0.15;
 const SHORT = 4;
 /** Between letters whose centres are this far apart, two readings agree on what lies to each side. */
 const CLEAR_GAP = 0.5;
+/** Characters that stand closer than this are stretched for the second reading, or some would be lost. */
+const ROOMY_PITCH = 0.42;
 
 export async function readLine(models: Models, image: Grey, curve: Curve): Promise<Character[]> {
   const { height } = curve;
@@ -27,9 +30,11 @@ export async function readLine(models: Models, image: Grey, curve: Curve): Promi
   if (lengthOf(curve) < SHORT * height) return recognise(models, image, { curve, ...whole });
 
   let characters = await recognise(models, image, { curve, ...whole, ...QUICK });
+  const pitch = lengthOf(curve) / height / characters.length;
+  const stretch = Math.min(WIDEST_STRETCH, Math.max(1, ROOMY_PITCH / pitch));
   for (const { from, to } of doubtfulStretches(characters, whole, height)) {
     const around = { from: Math.max(whole.from, from - height), to: Math.min(whole.to, to + height) };
-    const again = await recognise(models, image, { curve, ...around });
+    const again = await recognise(models, image, { curve, ...around, stretch });
     characters = [
       ...characters.filter(({ along }) => along <= from),
       ...again.filter(({ along }) => along > from && along < to),
