@@ -27,8 +27,6 @@ async function run(args: string[]) {
 }
 
 export async function main(args: string[]) {
-  // ONNX Runtime's native code would report to Microsoft. It sees only what the main thread sets before it loads.
-  process.env.ORT_DISABLE_TELEMETRY = '1';
   try {
     await run(args);
   } catch (error) {

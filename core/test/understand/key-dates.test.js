@@ -200,3 +200,24 @@ test("without the letter's own date, a day that has passed is doubted", async ()
     'date-role-unknown',
   ]);
 });
+
+describe('a stray space in a photo', () => {
+  const ordered = (when) =>
+    read(typedPage(`U.S. Immigration and Customs Enforcement\nCALL-IN LETTER\nDate: 01/04/2027\n\nYou must report on ${when} to this office.`, { source: 'image' }));
+
+  test.each(['1 2/06/2027 at 9:00 AM', '1 5 March 2027 at 9:00 AM', '2027 March 1 5 at 9:00 AM'])(
+    'does not make another day of %s',
+    async (when) => {
+      const facts = await ordered(when);
+      expect([keyDates(facts), doubts(facts)]).toEqual([[], ['date-unreadable']]);
+    },
+  );
+
+  test('does not make another time of day', async () => {
+    expect(keyDates(await ordered('March 15, 2027 at 1 2:30 PM'))).not.toContain('appointment 2027-03-15 14:30');
+  });
+
+  test('is harmless in an ordinal', async () => {
+    expect(keyDates(await ordered('the 1 2th day of January, 2027 at 8:30 AM'))).toEqual(['appointment 2027-01-12 08:30']);
+  });
+});

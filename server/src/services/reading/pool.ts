@@ -16,6 +16,8 @@ export interface Pool {
 const STUCK_AFTER_MS = 120_000;
 
 export function createPool(size: number, weights: Weights) {
+  // ONNX Runtime's native code would report to Microsoft. It sees only what the main thread sets before it loads.
+  process.env.ORT_DISABLE_TELEMETRY = '1';
   const threads = new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
     minThreads: size,

@@ -9,6 +9,8 @@ import * as wording from './wording';
 const COLUMN_OF_AGE =
   /^(?:as )?(?:previous|original|former|old|new|now|amended|revised)[a-z]*(?: (?:noticed|scheduled|setting))?$|^(?:from|to)$/i;
 
+const NO_CHANGE_OF_DAY = /cancellation of removal|released (?:on|under|from custody)/gi;
+
 /** An appointment that the letter names only to move it or call it off. */
 export function isCalledOff(mention: Mention, letter: Letter): boolean {
   const { passage, before } = mention;
@@ -58,7 +60,7 @@ function ageOf({ passage, labels }: Mention, letter: Letter) {
   const cells = passage.isProse ? [] : [...neighbours(letter, passage, 'above'), ...rowOf(letter, passage)];
   const headings = cells.map(({ text }) => text).filter((text) => COLUMN_OF_AGE.test(text));
   return [...labels, ...headings]
-    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label))
+    .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label.replace(NO_CHANGE_OF_DAY, '')))
     .find(Boolean);
 }
 

@@ -10,7 +10,10 @@ import type { Mention } from './mentions';
 import type { FoundDate } from './printed';
 import { CALLS_FOR, CALLS_SOMETHING_OFF, CURRENT, EVENTS } from './wording';
 
-const ANNOUNCES_ANOTHER = cue('(instead|new (date|appointment|time)|now) ~ (as follows|below)');
+const ANNOUNCES_ANOTHER = cue(
+  '(instead|new (date|appointment|time)|now) ~ (as follows|below)',
+  '(following|below) ~ instead',
+);
 const SETS_SEVERAL = cue(
   '(both|two|two separate) (appointments|hearings|visits)',
   '(attend|keep|appear at|appear for|come to) both',

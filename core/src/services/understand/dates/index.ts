@@ -5,7 +5,8 @@ import type { KindId } from '../../../utils/kinds';
 import { uniqueBy } from '../../../utils/lists';
 import { KIND_CUES, type KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
-
+import { spotOf } from '../layout/strand';
+import { isConditional } from '../statements';
 import { asQuoted, countedDates } from './counted';
 
 import { letterDateOf } from './letter-date';
@@ -37,6 +38,7 @@ const NO_CUES: KindCues = {
 const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decision'];
 /** An order made in absence can be enforced at once: a date months away would reassure falsely. */
 const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'unknown-notice'];
+const YOU_MUST = cue('(you|respondent|applicant) (must|shall|(are|is) required to)');
 
 /** Their reasoning quotes the rules on time limits, so only what is said to the holder or of this decision counts. */
 const REASONED: KindId[] = ['uscis-appeal-decision', 'bia-decision'];
@@ -68,10 +70,13 @@ export async function datesOf(
   const periods = hasWon
     ? []
     : periodsOf(letter).filter(({ passage }) => !REASONED.includes(kind) || SPEAKS_TO_HOLDER.test(passage.text));
-  const isCounted = ({ anchor, purpose }: ActionPeriod) =>
-    cues.periods &&
-    (cues.needs !== 'event' || anchor === 'event') &&
-    (purpose !== 'depart' || GRANTS_TIME_TO_LEAVE.includes(kind));
+  // Even a kind that seldom has a time limit can set one outright.
+  const isDemanded = ({ passage }: ActionPeriod) =>
+    !passage.isSmallPrint && YOU_MUST.test(passage.text) && !isConditional(passage.text);
+  const isCounted = (period: ActionPeriod) =>
+    ((cues.periods && (cues.needs !== 'event' || period.anchor === 'event')) ||
+      (isDemanded(period) && period.anchor === 'letter' && !QUOTES_PERIODS.includes(kind))) &&
+    (period.purpose !== 'depart' || GRANTS_TIME_TO_LEAVE.includes(kind));
   const counted = await countedDates(
     periods.filter(isCounted),
     { mentions, letterDate, dates, isSchedule: kind === 'court-filing-deadline' },
@@ -81,7 +86,7 @@ export async function datesOf(
     (period) =>
       !isCounted(period) &&
       !period.passage.isSmallPrint &&
-      (period.purpose === 'depart' || QUOTES_PERIODS.includes(kind)),
+      (period.purpose === 'depart' || QUOTES_PERIODS.includes(kind) || YOU_MUST.test(period.passage.text)),
   );
 
   const all = [...dates, ...counted.dates];
@@ -90,6 +95,9 @@ export async function datesOf(
     !all.some(isEvent) &&
     letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint);
   const doubts = [...printed.doubts, ...counted.doubts];
+  const uncounted = periods.find((period) => isDemanded(period) && period.anchor === 'other' && period.unit === 'days');
+  if (uncounted && !all.some((date) => isEvent(date) || date.role === 'deadline'))
+    doubts.push({ reason: 'period-uncounted', spot: spotOf(uncounted.passage) });
   if (!doubts.length) doubts.push(...doubtsAbout(all, letter, mentions, dateToBeSet || hasWon ? NO_CUES : cues));
   if (!doubts.length) doubts.push(...oddities(all, { letter, mentions, cues, letterDate: letterDate?.date, today }));
   return {
@@ -105,7 +113,10 @@ function asHolderSeesIt(date: FoundDate, kind: KindId, all: FoundDate[]): FoundD
   if (
     kind === 'parole-termination' &&
     date.role === 'expiry' &&
-    all.some((other) => other.role === 'expiry' && other.date < date.date)
+    all.some(
+      (other) =>
+        (other.role === 'expiry' || other.role === 'deadline') && other.purpose !== 'respond' && other.date < date.date,
+    )
   )
     return { ...date, role: 'history' };
   // The day that parole is cut short is a day to act by, not only a day on which something runs out.

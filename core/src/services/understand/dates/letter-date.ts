@@ -11,7 +11,7 @@ const OWN_DATE = cue(
   '^date (issued|mailed|sent|ordered)$',
 );
 const ISSUED = cue(
-  '^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( on)?$',
+  '^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( and (personally )?(served|mailed))?( on)?$',
   '^from ~ ~ sent$',
 );
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');

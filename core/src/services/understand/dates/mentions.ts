@@ -1,6 +1,6 @@
 import type { Day } from '../../../utils/calendar';
 import type { Letter, Passage } from '../layout/letter';
-import { neighbour } from '../layout/neighbours';
+import { neighbour, rowOf } from '../layout/neighbours';
 import { sliceStrand, spotOf, type Strand } from '../layout/strand';
 import { findDates } from './parse-date';
 
@@ -56,8 +56,14 @@ function labelsAround(letter: Letter, passage: Passage, strand: Strand): string[
   // Paper forms name a blank underneath it: "(Date)".
   const caption = neighbour(letter, passage, 'below', spotOf(strand).box);
   const isFirstRow = above === neighbour(letter, passage, 'above');
+  const row = isFirstRow ? [] : rowOf(letter, passage);
+  const rowHeading = row.some(hasDate) || row[0] === left ? undefined : row[0];
   const leftFirst = !isFirstRow || (left?.text.endsWith(':') && !above?.text.endsWith(':'));
-  return [...(leftFirst ? [left, above] : [above, left]), caption && isCaption(caption) ? caption : undefined]
+  return [
+    ...(leftFirst ? [left, above] : [above, left]),
+    caption && isCaption(caption) ? caption : undefined,
+    rowHeading,
+  ]
     .filter((label): label is Passage => label !== undefined && !hasDate(label))
     .filter((label) => label.text.endsWith(':') || (!label.text.endsWith('.') && label.text.length <= LONGEST_LABEL))
     .map(({ text }) => text);

@@ -29,7 +29,10 @@ const SETS_A_LIMIT = cue(
   'timely appeal',
 );
 /** In whatever sentence it stands, a period that runs from this letter must not vanish without a word. */
-const RUNS_FROM_LETTER = cue('(days|months?|years?) (of|from|after) ~ this (letter|notice|decision|order)');
+const RUNS_FROM_LETTER = cue(
+  '(days|months?|years?) (of|from|after|following) ~ this (letter|notice|decision|order|motion|denial)',
+  '(last|final) (day|date) (to|for|on which)',
+);
 const APPEAL_GIVEN_UP = cue(
   'appeal ~ (waived|given up)',
   '(waived|waives|gave up) ~ appeal',

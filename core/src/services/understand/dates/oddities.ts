@@ -10,7 +10,7 @@ import { TO_BE_SET } from './wording';
 // Cues can be misled by wording that they do not know. These checks ask whether the answer as a whole is a usual one.
 
 const DEMANDS = cue(
-  'must|shall|(is|are|response|payment) due|^(due|deadline)|deadline is|required|need to|no later than|on or before|please',
+  'must|shall|(is|are|remains?|still|response|payment) due|^(due|deadline)|deadline is|required|need to|no later than|on or before|please',
 );
 
 export function oddities(
@@ -30,9 +30,11 @@ export function oddities(
     // A receipt or an approval seldom sets a deadline, and says so plainly when it does.
     ...(cues.periods || cues.needs
       ? []
-      : deadlines.filter((date) => !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)))),
+      : deadlines.filter((date) => !date.sum && !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)))),
     // Only a court sets one day after another to answer by. Elsewhere, one of the two has been replaced.
-    ...(cues.senders.includes('uscis') ? deadlines.filter(({ purpose }) => purpose !== 'pay').slice(1) : []),
+    ...(!cues.senders.includes('court') && cues.periods
+      ? deadlines.filter(({ purpose }) => purpose !== 'pay' && purpose !== 'status-ends' && purpose !== 'depart').slice(1)
+      : []),
     // A printed day was set aside as old, and only a sum took its place.
     ...(cues.needs === 'deadline' && deadlines.every(({ sum }) => sum)
       ? dates.filter(

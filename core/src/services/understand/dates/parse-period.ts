@@ -19,7 +19,7 @@ const VALUES = new Map([
 const WORD = `(?:${[...VALUES.keys()].reverse().join('|')}|hundred(?: and)?)`;
 const DIGITS = '[0-9][0-9Oo]{0,2}';
 const PERIOD = new RegExp(
-  `(?:(?<![a-z])(?<words>${WORD}(?:[ -]?${WORD}){0,3})(?: ?\\( ?(?<check>${DIGITS}) ?\\))?|(?<![0-9$.,/])(?<digits>${DIGITS})\\)?)` +
+  `(?:(?<![a-z])(?<words>${WORD}(?:[ -]?${WORD}){0,3})(?: ?\\( ?(?<check>${DIGITS}) ?\\))?|(?<![0-9$.,/])(?<digits>${DIGITS})(?:\\)|(?:st|nd|rd|th)(?= (?:calendar )?day (?:after|following|from)))?)` +
     '[ -]?(?:(?<business>business|working)|calendar|consecutive)?[ -]?(?<unit>day|week|month|year)s?(?![a-z]{4})',
   'gi',
 );

@@ -23,12 +23,12 @@ const OPENS_PERIOD = cue(
 const ANCHORS = {
   letter: cue(
     '(this|the|our|its|today s) (date|letter|notice|decision|order|request|denial|refusal|email|message)',
-    'today|above date|notice date|oral decision',
+    'today|above date|notice date|date of notice|oral decision',
   ),
   service: cue('service|served|mailing|mailed|receipt|receiv(e|ing)'),
 };
 const RUNS_FROM =
-  /^[\s,)]*(?:\([^)]*\)[\s,]*)?(?:[\w\s,]{0,40}? if [\w\s]{0,40}?mail\w*[\s,)]*)?(?:counted |counting |calculated |measured |starting |running )?(?:of|from|after|following)\b/i;
+  /^[\s,)]*(?:\([^)]*\)[\s,]*)?(?:[\w\s,]{0,40}? if [\w\s]{0,40}?mail\w*[\s,)]*)?(?:counted |counting |calculated |measured |reckoned |starting |running |(?:and|which|that) (?:runs? )?)?(?:of|from|after|follow(?:ing)?)\b/i;
 const RUNS_BACK =
   /^[\s,)]*(?:before|prior to|in advance of|ahead of)\b[^.;]{0,40}\b(?:hearing|interview|appointment|trial|that date)/i;
 const BY_MAIL = cue('(if|when|where) ~ (mail|mailed)', 'by mail', 'for mailing');
@@ -38,7 +38,7 @@ const ENDS_STATUS = cue('parole ~ (terminates?|terminated|ends?|expires?)');
 const NO_DEADLINE = cue(
   '(you|respondent|he|she) (move|moves|change|changes)',
   '(change|changes|changing) (of|in|to|your) ~ address',
-  'address change|new address|moving|ar-11|eoir-33',
+  '(such|the|a|any) (change|move)$|address change|new address|moving|ar-11|eoir-33',
   'if you (do|have) not (receive|received|hear|heard|get)',
   '(we|uscis|office|it|court|board) (will|should|usually|normally|generally|expects? to) (mail|send|issue|notify|decide|contact|schedule|make|take|resume|review)',
   'you (should|will) (receive|get|hear)',
@@ -58,6 +58,7 @@ const STILL_OPEN = cue('must|(you|petitioner|applicant|respondent) (now )?(may|h
 
 const IMPERATIVE = '^(file|send|submit|respond|reply|pay|post|return|contact|mail|correct|resubmit|refile)';
 const LOOKS_AHEAD = cue(
+  'lapses|runs|ends|expires|closes|^do so|period is',
   'must|may|shall|should|can|please|will|have|has|need|needs|required|unless|if|to (appeal|respond|answer|avoid|contest)',
   '(is|are) (hereby |further |therefore )?(due|granted|permitted|allowed|given|afforded|ordered|directed)',
   '(orders|directs|^ordered) (that|the respondent|you)',
@@ -91,7 +92,11 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       // "Assets that can be sold within one year" has no start, and nobody who must act.
       if (!RUNS_FROM.test(after) && anchor === 'service' && passage.isProse && !BINDS.test(passage.text)) return [];
       // A period that runs from this very letter is a time limit, whatever its verb.
-      const purpose = purposeOf(before, after) ?? (anchor === 'letter' ? 'respond' : undefined);
+      const purpose =
+        purposeOf(before, after) ??
+        (anchor === 'letter' || (anchor === 'service' && RUNS_FROM.test(after) && /\bthis\b/.test(after))
+          ? 'respond'
+          : undefined);
       if (!purpose) return [];
       const strand = sliceStrand(passage, period.start, period.end);
       return { ...period, passage, strand, anchor, purpose };

@@ -36,6 +36,7 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
     return 'valid-from';
   }
   if (wording.NO_DUTY.test(passage.text.slice(0, mention.start) || mention.labels.join(' '))) return 'history';
+  if (!hasTime && wording.BEGINS.test(before || mention.labels.join(' '))) return 'history';
   const answer = answerToRequest(mention, setting.letter);
   if (answer && answer !== 'granted') return answer === 'refused' ? 'history' : 'unknown';
   // "A hearing was set for 4 March, with evidence due by 18 February."
@@ -61,7 +62,9 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
     (wording.LEADS.history.test(before) && SERVED.test(before))
   )
     return 'history';
-  if (lead === 'deadline' && setting.cues.needs === 'expiry') return 'expiry';
+  const endsValidity =
+    /^until$/i.test(mention.labels[0] ?? '') && setting.letter.find(wording.LEADS['valid-from']).length > 0;
+  if (lead === 'deadline' && (setting.cues.needs === 'expiry' || endsValidity)) return 'expiry';
   if (lead === 'deadline')
     return isOtherPartys(mention, setting.letter)
       ? 'history'
@@ -84,7 +87,7 @@ export function leadOf({ labels, passage }: Mention) {
       .replace(/notice to appear/gi, 'paper')
       .replace(/\b\d{1,2}(?::\d\d)? ?[ap]\.? ?m\.?(?: \w{2,8}(?: time)?)?(?=,? on\b)/i, '');
     const lead = lastCue(wording.LEADS, passage.isProse ? words.slice(-120) : words);
-    if (lead) return lead;
+    if (lead) return lead === 'expiry' && wording.TIME_RUNS_OUT.test(words) ? 'deadline' : lead;
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import { cue } from '../../../utils/cue';
 import type { Letter, Passage } from '../layout/letter';
-import { neighbour, valuePlaces } from '../layout/neighbours';
+import { neighbour, type Side, valuePlaces } from '../layout/neighbours';
 import { sliceStrand, type Strand } from '../layout/strand';
 import type { Mention } from './mentions';
 import { findDates } from './parse-date';
@@ -21,6 +21,9 @@ const OFFICE_HOURS = cue(
   'open',
 );
 const ANNOUNCES_TIME = cue('(begins?|starts?|time is|report|appear|arrive|be there|come) ~ (at|by)?');
+const RIGHT_BEFORE = /^[\s,]*(?:\w+ (?:time )?)?(?:on)?(?: the)?[\s,]*$/i;
+/** "The 1:30 PM master calendar session on June 1" */
+const SESSION_ON = new RegExp(`${RIGHT_BEFORE.source}|^ (?:[a-z]+ ){1,3}(?:on|of) $`, 'i');
 /** How many passages from its date a time can stand in a table. */
 const NEARBY = 8;
 
@@ -34,7 +37,7 @@ export function timeFor(mention: Mention, letter: Letter): FoundTime | undefined
   // "At 9:00 AM on June 1": but a time straight after the date before belongs to that one.
   const lead = sliceStrand(passage, start - before.length, start);
   const preceding = findTimes(lead.text).at(-1);
-  if (preceding && /^[\s,]*(?:\w+ (?:time )?)?(?:on)?(?: the)?[\s,]*$/i.test(lead.text.slice(preceding.end)))
+  if (preceding && (preceding.start > 12 ? SESSION_ON : RIGHT_BEFORE).test(lead.text.slice(preceding.end)))
     return found(lead, preceding);
 
   return passage.isProse ? timeInNextSentence(mention, letter) : timeInTable(mention, letter);
@@ -69,14 +72,25 @@ function labelledTime(label: Passage, letter: Letter): FoundTime | undefined {
   return [own, ...valuePlaces(letter, label).filter(hasNoDate)].map((place) => firstTime(place, true)).find(Boolean);
 }
 
+/** A time above a date is that date's, unless it has another beside or over it. */
+function isUnderItsTime(passage: Passage, letter: Letter): boolean {
+  const time = neighbour(letter, passage, 'above');
+  const others =
+    time && /^\d/.test(time.text)
+      ? (['above', 'left'] as const).map((side) => neighbour(letter, time, side))
+      : [passage];
+  return others.every((other) => !other || other.isProse || hasNoDate(other));
+}
+
 function timeInTable({ passage, labels }: Mention, letter: Letter): FoundTime | undefined {
-  const nearestOn = (side: 'right' | 'below') => {
+  const nearestOn = (side: Side) => {
     const next = neighbour(letter, passage, side);
     // The cell next to a date can be the time's label, with the time one step further on.
     const place = next && /^(?:at|time|@)\W*$/i.test(next.text) ? neighbour(letter, next, 'right') : next;
     return hasNoDate(place) && !place.isProse ? firstTime(place, place !== next) : undefined;
   };
-  const adjacent = nearestOn('right') ?? nearestOn('below');
+  const adjacent =
+    nearestOn('right') ?? nearestOn('below') ?? (isUnderItsTime(passage, letter) ? nearestOn('above') : undefined);
   if (adjacent) return adjacent;
 
   // The notice date in a header must not take the time from a table further down.

@@ -15,7 +15,9 @@ export const LEADS = {
     '(by|before|until)( the)?( close of business| end of (the )?(business )?day)?( on)?( the)?( this date| the following date| date)?$',
     '(no|not) later than',
     '(by|before) the date (stamped|shown|written|entered|given|printed|below)',
-    'on or before',
+    'on or before|up to and including',
+    '(arrives?|received|submitted|filed|postmarked|reach(es|ing) us) after$',
+    '(accept|consider|receive) ~ through$|(time|year|period) is up( on)?$|cut off',
     'due',
     'deadlines?',
     '(last|final) (day|date)',
@@ -39,6 +41,11 @@ export const LEADS = {
   ),
 };
 
+export const TIME_RUNS_OUT = cue(
+  '(time|period|right|window) (to|for) (appeal|respond|answer|file|filing)',
+  '(appeal|filing|response) (period|time|window)',
+);
+
 /** Words after a date, or in the next sentence, that make it a last day. */
 export const TRAILS_A_DEADLINE = cue(
   '^(is|as) (the|your) (last day|deadline|due date)',
@@ -47,7 +54,9 @@ export const TRAILS_A_DEADLINE = cue(
 );
 export const BY_THEN = cue('(by|before|no later than) (then|that (day|date))');
 /** A table's verdict on one of its rows. */
-export const ROW_CALLED_OFF = cue('^(cancell?ed|vacated|withdrawn|postponed|descheduled|superseded|void|moved)');
+export const ROW_CALLED_OFF = cue(
+  '^(cancell?ed|vacated|withdrawn|postponed|descheduled|superseded|void|moved|off calendar)',
+);
 /** Without any of these, a sentence asks for nothing and sets nothing. */
 export const CALLS_FOR = cue(
   'must|shall|should|will|please|required?|needs?|due|deadline|(is|are) (re)?(set|scheduled|to|ordered|directed|summoned)',
@@ -57,17 +66,19 @@ export const CALLS_FOR = cue(
 /** A form's edition and its paperwork approval are printed on every copy. */
 export const FORM_STAMP = cue('omb', '(rev|revised|edition|version)( date)?$', 'form (i|n|g|ds|eoir) ?#(a|b|c|d|e)?$');
 
-/** A date to watch the mail by, or from which a rule or right begins: nothing is lost on that day. */
+/** A date to watch the mail by, and others like it: nothing is lost on that day. */
 export const NO_DUTY = cue(
   'if you (do|have) not (receive|received|hear|heard|get)',
   'if ~ ((heard?|received?) (nothing|no)|(has|does) not (arrived?|come))',
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
-  '(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$',
+  '(we|uscis) ~ (estimate|anticipate)|(intended|planned|proposed) (departure|travel|trip)',
   '(code|link) ~ (expires?|valid|lapses|works?|working|used)',
   'release date|(projected|estimated) release',
   'we received your ~ (ahead of|before|within) (its|the) (due date|deadline)',
-  '(offices?|centers?) ~ (closed|closes|reopens?)',
+  '(offices?|centers?|courthouse|building) ~ (closed|closes|reopens?)',
 );
+
+export const BEGINS = cue('(on or after|no (earlier|sooner) than|not before|beginning|starting|as early as)( on)?$');
 
 /** Without these words, a span of dates in a sentence is that of a lease, a job or a fine. */
 export const VALIDITY = cue(
@@ -90,7 +101,7 @@ export const FORMER = cue(
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
   '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
-  '^from$|had planned|(release|excuse) you from',
+  '^from$|not on$|(presently|currently) due$|you asked to (change|move|reschedule)|had planned|(release|excuse) you from',
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
@@ -106,11 +117,11 @@ export const ONCE_SET_FOR = cue(
 );
 export const CURRENT = cue(
   'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place|revised|amended|replacement|next|(moved|changed|rescheduled|rebooked|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
-  '^to$',
+  '^to$|should (have )?read|takes its place|(moved|brought) (up|forward) to|will be (interviewed|seen|heard)',
 );
 export const REPLACES = cue(
   'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place',
-  '(is|been) (moved|rescheduled|rebooked|reset) (to|for)$',
+  '(is|been) (moved|rescheduled|rebooked|reset|advanced) (up )?(to|for)$|should (have )?read$',
 );
 export const CALLED_OFF = cue(
   '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
@@ -118,12 +129,13 @@ export const CALLED_OFF = cue(
   'no longer',
   'no (hearing|interview) will (be held|take place)|had to be (moved|cancell?ed|postponed)',
   'off (the )?(court s )?(calendar|docket)',
-  'will not (take place|be held|go forward)',
+  '(will|would) not (take place|be held|go (forward|ahead)|work for you)|is lifted|given to (someone|another)',
   '^(cancell?ed|vacated)',
   '(cancell?ed|vacated) (by|on)',
 );
 export const CALLS_SOMETHING_OFF = cue(
   '(hearing|interview|appointment|ceremony|date|deadline)s? ~ (is|are|was|were|been) (hereby |now |therefore |accordingly )?(cancell?ed|vacated|postponed|(taken|removed) (off|from))',
+  '(hearing|interview|appointment|ceremony) ~ will not (take place|be held|go (forward|ahead))',
   'to cancel ~ (hearing|interview|appointment|ceremony)',
 );
 export const NAMED_ABOVE = cue(
@@ -133,7 +145,8 @@ export const NAMED_ABOVE = cue(
 );
 export const CALLS_OFF_BELOW = cue(
   '(following (hearing|interview|appointment|ceremony)|(hearing|interview|appointment|ceremony) (shown |listed |described |named |identified )?below) (has been|is|was) (hereby )?(cancell?ed|vacated|postponed|(taken|removed) (off|from))',
-  '(cancell?ed|vacated) the following (hearing|interview|appointment|ceremony)',
+  '(cancel|cancell?ed|vacated) the following (hearing|interview|appointment|ceremony)',
+  '(cancel|cancell?ed|vacated) ~ (hearing|interview|appointment|ceremony) (shown|listed|described) (here|below)',
 );
 /** An old date that still holds. */
 export const KEPT_BEFORE = cue(
@@ -150,6 +163,8 @@ export const KEPT_AFTER = cue(
 export const ASKED_FOR = cue(
   '(moved|moves|asked|asks|request(s|ed)?|motion|sought|seeks) ~ (extend|extension|continue|continuance|reschedule|postpone|move|advance) ~ (to|until)( the)?$',
   '(you|respondent|counsel) (requested|asked for|proposed)( a| the)?( new)?( date| time| appointment)?( of| on| for)?$',
+  '(you|respondent|counsel|applicant) (has |have )?(asks?|asked|requests?|requested|moves?|moved|seeks?) (that|to|for) ~ (until|through|time to)$',
+  'propos(es|ed|ing) to ~ by$',
   '^(requested|proposed|preferred) ~ date',
   'date (requested|proposed)$',
 );
@@ -162,7 +177,7 @@ export const REQUEST_REFUSED = cue(
   '(denied|denies|(cannot|unable to) (grant|approve)) (your|the|that) ~ (motion|request)',
 );
 export const POINTS_BACK = cue(
-  '^(that|this|the above|the earlier|the original|it)',
+  '^(that|this|the above|the earlier|the original|it|both)',
   'that (date|deadline) (is|has been)|(held|appear) ~ (at|on) that (time|date|day)',
   '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
 );
@@ -198,7 +213,7 @@ export const PARTIES = {
   ),
 };
 export const ONLY_A_PARTY = cue(
-  '^(the )?(dhs|government|department( of homeland security)?|respondents?|both parties)$',
+  '^(the )?(dhs|government|department( of homeland( security)?)?|respondents?|(both|all) parties)$',
 );
 export const PARTY_HEADING = cue(
   '^(the )?(dhs|government|department( of homeland security)?)( s)? ((shall|must|will|is to|to) (file|submit)( the following)?|filings?|deadlines?)$',

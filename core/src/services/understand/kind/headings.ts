@@ -21,6 +21,7 @@ const TYPE_LABEL =
   /^(?:notice ?type|type ?of ?(?:notice|hearing)|(?:kind ?of ?hearing|hearing ?type|proceeding ?type)|(?:reason ?for|purpose ?of)(?: ?(?:appointment|visit)|$)|(?:outcome|result|disposition)(?= ?:|$)|subject(?! ?(?:id|to))|re(?= ?:)|type(?= ?:|$)) ?:? ?/i;
 /** "Receipt: IOE0912345678" is a label and its value. */
 const NUMBERED_FIELD = /^\w+ ?: ?[A-Z]{0,3}[\dO -]{8,}$/;
+const TITLE_WITH_REMARK = /^[A-Z]\w+(?: (?:[A-Z]\w+|for|of|to))+(?= ?[:(–—]| - )/;
 const LISTS_OTHER_PAPERS = cue(
   '^(enclosures?|encl|enclosed|attachments?|cc|see|document|(a )?cop(y|ies) of|bring)',
   '^(if|what|how|why|when|this is not|not a)',
@@ -38,12 +39,18 @@ export function headingsOf(letter: Letter): Heading[] {
   const firstPage = letter.passages[0]?.page;
   const bodyStart = letter.passages.find(({ isProse, text }) => isProse && text.length > 90)?.index ?? Infinity;
   return letter.passages.flatMap((passage) => {
+    if (passage.isProse && passage.index < bodyStart && !passage.text.endsWith('.'))
+      return (TITLE_WITH_REMARK.exec(passage.text) ?? []).map((title) => ({ letters: squash(title), weight: 0.8 }));
     if (passage.isProse || LISTS_OTHER_PAPERS.test(passage.text)) return [];
     const label = TYPE_LABEL.exec(passage.text)?.[0];
     if (label !== undefined) {
-      const place = label.length < passage.text.length ? passage : valuePlaces(letter, passage)[0];
-      const texts = place ? [place.text, ...wrapped(letter, place)] : [];
-      return texts.map((text) => ({ letters: squash(text.slice(place === passage ? label.length : 0)), weight: 1 }));
+      const isInline = label.length < passage.text.length;
+      const places = isInline
+        ? [passage]
+        : valuePlaces(letter, passage).filter(({ text }, i) => i === 0 || /^\w+ed$/i.test(text));
+      return places
+        .flatMap((place) => [place.text, ...wrapped(letter, place)])
+        .map((text) => ({ letters: squash(text.slice(isInline ? label.length : 0)), weight: 1 }));
     }
     const isAtTop = passage.page === firstPage && passage.index < bodyStart;
     const weight = (isAtTop ? 0.8 : 0.4) + (standsOut(passage) ? 0.2 : 0);
@@ -74,8 +81,9 @@ function wrapped(letter: Letter, passage: Passage): string[] {
     : [];
 }
 
-/** In a row of fields, a small heading over a bare date tells what happened on that day. */
+/** A field's label, over or before a bare date, tells what happened on that day. */
 function labelsADate(letter: Letter, passage: Passage): boolean {
+  if (/^[A-Z][a-z]+ [a-z]+: ?$/.test(passage.text.slice(0, findDates(passage.text)[0]?.start ?? 0))) return true;
   if (passage.size > 0.9 || !neighbour(letter, passage, 'left')) return false;
   const below = neighbour(letter, passage, 'below')?.text ?? '';
   return findDates(below).some(({ start, end }) => end - start === below.length);

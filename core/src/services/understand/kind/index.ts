@@ -31,7 +31,7 @@ const IMMIGRATION_WORDS = cue(
 
 const NOT_GOVERNMENT = cue(
   'we are ~ not (a government agency|affiliated with ~ (uscis|government))',
-  'we are not a government agency',
+  '(is|are) not a government (immigration )?agency',
 );
 
 const OTHER_SENDER = cue(

@@ -19,6 +19,7 @@ const STARTS_LABEL = /^[A-Z][\w#/.-]*(?: [\w#/.()-]+){0,3} ?:(?!\d)/;
 const ONLY_LABEL = /^[A-Z][A-Za-z#/-]*(?: (?:[A-Z][A-Za-z#/-]*|of|and)){0,3}$/;
 /** Paper forms name a blank underneath it. */
 const CAPTION = /^\((?:date|time|place|name|signature|title|address|location|city|complete address)\b[^()\d]*\)$/i;
+const STARTS_DATE = /^(?:[A-Z][a-z]+\.? )?\d/;
 const ONLY_MARKER = /^(?:[•·▪●○◦*–—☒☐⍰-]|\(?\w{1,2}[.)])$/;
 const STARTS_MARK = /^[☒☐⍰]/;
 const STARTS_OUTCOME = /^[☒☐⍰] *(?:granted|denied)\b/i;
@@ -98,6 +99,16 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   const height = Math.min(above.box.height, below.box.height);
   const gap = (below.box.y - bottomOf(above.box)) / height;
   if (gap > 1.1 || startsItem(below.text) || CAPTION.test(below.text)) return false;
+  const hasLabelBeside = (run: Run) =>
+    nearby.some((other) => other !== run && inSameRow(other.box, run.box) && ONLY_LABEL.test(other.text));
+  // "Due by" among other column headings is one too.
+  if (
+    above.text.length < FULL_LINE &&
+    /^[A-Z][^\d]*$/.test(above.text) &&
+    hasLabelBeside(above) &&
+    STARTS_DATE.test(below.text)
+  )
+    return false;
   if (ENDS_OPEN.test(above.text) || STARTS_LOWER_CASE.test(below.text)) return true;
   if (LABEL_ENDS_OPEN.test(above.text) && gap < 0.6 && !/\d/.test(below.text)) return true;
   if (ENDS_INSIDE_DATE.test(above.text) && /^(?:\d|[A-Z][a-z]+\.? \d)/.test(below.text)) return true;
@@ -106,7 +117,7 @@ function wrapsInto(above: Run, below: Run, nearby: Run[]): boolean {
   if (
     (/^\d/.test(above.text) && /^\d/.test(below.text)) ||
     STARTS_LABEL.test(below.text) ||
-    nearby.some(({ box, text }) => inSameRow(box, below.box) && ONLY_LABEL.test(text)) ||
+    hasLabelBeside(below) ||
     below.box.x - above.box.x > 4 * height
   )
     return false;

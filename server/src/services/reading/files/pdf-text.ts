@@ -84,8 +84,11 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
         unmapped++;
       call('Text_GetLooseCharBox', text, i, scratch);
       const [left = 0, top = 0, right = 0, bottom = 0] = floats();
+      // The tail of a J reaches back under the space before it.
+      call('Text_GetCharOrigin', text, i, scratch, scratch + 8);
+      const [origin = left] = new Float64Array(pdfium.HEAPU8.buffer, scratch, 1);
       const box = {
-        left: (left - pageLeft) * scale,
+        left: ((origin > left && origin < right ? origin : left) - pageLeft) * scale,
         right: (right - pageLeft) * scale,
         middle: (pageTop - (top + bottom) / 2) * scale,
         height: (top - bottom) * scale,
@@ -109,6 +112,9 @@ function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>,
     piece?.glyphs.at(-1)?.text === ' ' ? Math.max(0.9, (1.1 * (box.right - box.left)) / piece.height) : 0.9;
   const continues = piece && Math.abs(drop) < 0.4 * piece.height && gap > -1.5 && gap < widestGap;
   const glyph = { text, confidence: 1, x: (box.left + box.right) / 2 };
+  // Some programs make bold type by printing each letter twice.
+  const last = piece?.glyphs.at(-1);
+  if (continues && last?.text === text && Math.abs(last.x - glyph.x) < 0.3 * (box.right - box.left)) return;
   if (/\s/.test(text)) {
     if (continues) piece.glyphs.push({ ...glyph, text: ' ' });
   } else if (continues) {
