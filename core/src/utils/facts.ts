@@ -73,6 +73,8 @@ export const dateFactSchema = z.object({
 export const DOUBT_REASONS = [
   /** Too blurry, dark or small to trust (`page`). */
   'page-blurry',
+  /** Glare or a finger hides some of the print (`page`, `spot`). */
+  'page-covered',
   /** No text was found (`page`). */
   'page-blank',
   /** The letter's own numbering names a page that was not sent (`page` is the printed number). */

@@ -28,6 +28,8 @@ export interface PageReading {
   confidence: number;
   /** In no promised order. */
   lines: Line[];
+  /** The ends of lines that break off at glare or a finger. */
+  covered?: Box[];
 }
 
 /** A place on a page. Pages count from 1, across all the files of a letter. */

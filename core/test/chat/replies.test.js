@@ -130,8 +130,10 @@ describe('text from the letter', () => {
     expect(ask('Can I travel abroad?', hearing(), { words: spoilt }).kind).toBe('no-prediction');
   });
 
-  test('nothing of a suspected scam is repeated', () => {
-    const facts = letter('suspected-scam', {
+  test.each(['suspected-scam', 'uscis-rfe'])('nothing of a suspected scam is repeated, filed as %s', (kind) => {
+    const facts = letter(kind, {
+      kindChosenByUser: true,
+      scamSigns: ['untraceable-payment'],
       dates: [dated('deadline')],
       place: quote('PLANTED'),
       fee: { amount: '$PLANTED', status: 'due' },

@@ -203,7 +203,12 @@ test("without the letter's own date, a day that has passed is doubted", async ()
 
 describe('a stray space in a photo', () => {
   const ordered = (when) =>
-    read(typedPage(`U.S. Immigration and Customs Enforcement\nCALL-IN LETTER\nDate: 01/04/2027\n\nYou must report on ${when} to this office.`, { source: 'image' }));
+    read(
+      typedPage(
+        `U.S. Immigration and Customs Enforcement\nCALL-IN LETTER\nDate: 01/04/2027\n\nYou must report on ${when} to this office.`,
+        { source: 'image' },
+      ),
+    );
 
   test.each(['1 2/06/2027 at 9:00 AM', '1 5 March 2027 at 9:00 AM', '2027 March 1 5 at 9:00 AM'])(
     'does not make another day of %s',
@@ -218,6 +223,14 @@ describe('a stray space in a photo', () => {
   });
 
   test('is harmless in an ordinal', async () => {
-    expect(keyDates(await ordered('the 1 2th day of January, 2027 at 8:30 AM'))).toEqual(['appointment 2027-01-12 08:30']);
+    expect(keyDates(await ordered('the 1 2th day of January, 2027 at 8:30 AM'))).toEqual([
+      'appointment 2027-01-12 08:30',
+    ]);
   });
+});
+
+test('a decision with no date is doubted when glare or a finger cuts off its lines', async () => {
+  const page = typedPage('U.S. Citizenship and Immigration Services\nNOTICE OF DENIAL\n\nYour application is denied.');
+  const covered = [60, 80].map((y) => ({ x: 200, y, width: 0, height: 16 }));
+  expect([doubts(await read(page)), doubts(await read({ ...page, covered }))]).toEqual([[], ['page-covered']]);
 });

@@ -1,5 +1,5 @@
 import { MARK } from '@notice/core';
-import { rgb } from 'pdf-lib';
+import { degrees, rgb } from 'pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { boxOf, DATE, LINES, linesOf, pdfOf, pictureOf, sample, squeezed, textOf, useReader } from './pages';
@@ -20,6 +20,34 @@ it('reads a phone photo down to its small print', async () => {
 
 it('is not confident about a blurred photo', async () => {
   expect((await firstPage(sample('blurry-biometrics/1.jpg'))).confidence).toBeLessThan(0.9);
+});
+
+it.each([
+  ['a finger', '#8a6a55', true],
+  ['glare', 'white', true],
+  ['a shadow, through which the print shows', '#0006', false],
+])('tells whether lines break off at %s', async (_, colour, isCovered) => {
+  const paper = await sharp(await pictureOf(await pdfOf()))
+    .linear(0.85)
+    .toColourspace('srgb')
+    .toBuffer();
+  const patch = `<svg width="1224" height="1584"><rect x="520" y="150" width="500" height="260" rx="60" fill="${colour}"/></svg>`;
+  const page = await firstPage(
+    await sharp(paper)
+      .composite([{ input: Buffer.from(patch) }])
+      .toBuffer(),
+  );
+  expect(page.covered.length >= 3).toBe(isCovered);
+});
+
+it("keeps a PDF's tilted stamp in one line, and a letter that is printed twice for boldness once", async () => {
+  const draw = ({ write, widthOf }) => {
+    write('MAILED DECEMBER 21 2026', 300, 300, { rotate: degrees(6) });
+    [...'1/14/27'].forEach((digit, i, all) => {
+      for (const shift of [0, 0.3]) write(digit, 72 + widthOf(all.slice(0, i).join('')) + shift, 400);
+    });
+  };
+  expect(linesOf(await firstPage(await pdfOf({ draw }))).slice(-2)).toEqual(['MAILEDDECEMBER212026', '1/14/27']);
 });
 
 it('levels a tilted table: cells of a row stay apart and in line, and a value sits under its label', async () => {

@@ -5,6 +5,7 @@ import { isRightToLeft } from '../../utils/languages';
 import type { ReplyKind } from '../../utils/questions';
 import { compose } from '../compose';
 import type { Reader } from '../compose/compose';
+import { isRenamedScam } from '../compose/warning';
 import type { LinkId } from '../links';
 import { SECRET_MARK } from '../secrets';
 import type { Words } from '../words';
@@ -70,7 +71,7 @@ const withinBounds = (facts: Facts): Facts => ({
 
 /** All that a reply may draw on. Text from the letter reaches a reply only through `quoted` and `quote`. */
 export function letterOf({ question, facts: sent, words, ...reader }: Asked, { mayQuote }: { mayQuote: boolean }) {
-  const facts = withinBounds(sent);
+  const facts = withinBounds(isRenamedScam(sent) ? { ...sent, kind: 'suspected-scam' } : sent);
   const explanation = compose(facts, words, reader);
 
   function quoted(text: string | undefined) {

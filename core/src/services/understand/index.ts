@@ -1,5 +1,5 @@
 import type { Day } from '../../utils/calendar';
-import { bareFacts, type Doubt, type Facts } from '../../utils/facts';
+import { ACTION_ROLES, bareFacts, type Doubt, type Facts } from '../../utils/facts';
 import { uniqueBy } from '../../utils/lists';
 import type { Lens, PageReading } from '../../utils/reading';
 import { withoutAccessCodes } from './access-codes';
@@ -12,8 +12,9 @@ import { aNumbersOf, receiptNumbersOf } from './details/numbers';
 import { outcomeOf } from './details/outcome';
 import { recognise } from './kind';
 import { cluesOf } from './kind/clues';
+import { KIND_CUES } from './kind/cues';
 import { layOut, type Page } from './layout/letter';
-import { arrange, isBlurry } from './pages';
+import { arrange, coveredSpots, isBlurry } from './pages';
 import { areSeveralLetters } from './several-letters';
 
 /** Any doubt puts the confidence under 0.6, where the warning begins. */
@@ -59,6 +60,9 @@ async function factsOf(pages: Page[], today: Day, lens?: Lens): Promise<Facts> {
   ]);
   const hasEvent = dates.dates.some(isEvent);
   if (areSeveralLetters(pages)) doubts.push({ reason: 'several-letters' });
+  const mayHaveADate = Boolean(KIND_CUES[kind]?.periods || KIND_CUES[kind]?.event);
+  const hasADate = dates.dates.some(({ role }) => ACTION_ROLES.some((action) => action === role));
+  if (kind !== 'not-a-notice') doubts.push(...coveredSpots(pages, mayHaveADate && !hasADate));
   return {
     ...known,
     ...dates,

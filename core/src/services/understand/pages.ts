@@ -1,6 +1,7 @@
 import type { Doubt } from '../../utils/facts';
 import { unique } from '../../utils/lists';
 import type { PageReading } from '../../utils/reading';
+import { unionOf, widen } from './layout/boxes';
 import type { Page } from './layout/letter';
 
 /** Below this mean confidence, digits begin to be misread. */
@@ -51,4 +52,13 @@ export function arrange(readings: PageReading[]): { pages: Page[]; reordered: bo
     ? readable.toSorted((a, b) => (places[readable.indexOf(a)] ?? 0) - (places[readable.indexOf(b)] ?? 0))
     : readable;
   return { pages, reordered: pages.some((page, i) => page !== readable[i]), doubts };
+}
+
+/** Two lines can end at a fold or a shadow by chance, so two count only where a date to act on may be lacking. */
+export function coveredSpots(pages: Page[], mayLackADate: boolean): Doubt[] {
+  return pages.flatMap(({ number: page, covered = [] }) => {
+    if (covered.length < (mayLackADate ? 2 : 3)) return [];
+    const line = covered[0]?.height ?? 0;
+    return { reason: 'page-covered', page, spot: { page, box: widen(unionOf(covered), 10 * line, 2 * line) } };
+  });
 }

@@ -106,7 +106,7 @@ export const ATTENDING = {
   bring(letter) {
     const { facts, say } = letter;
     const [bring, send] = [listOf(facts.bring, letter), listOf(facts.evidence, letter)];
-    if (bring) return { parts: [say.bring.found, bring] };
+    if (bring) return { parts: [say.bring.found, bring, letter.words.explanation.notes.itemsNamed] };
     return {
       parts: send
         ? [say.send.found, send]

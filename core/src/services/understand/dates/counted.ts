@@ -99,7 +99,13 @@ export async function countedDates(periods: ActionPeriod[], starts: Starts, veri
 const matterOf = (purpose: FoundDate['purpose']) =>
   purpose === 'pay' || purpose === 'depart' || purpose === 'status-ends' ? purpose : 'answer';
 const isSameMatter = (a: ActionPeriod, b: ActionPeriod) =>
-  a.anchor !== 'event' && matterOf(a.purpose) === matterOf(b.purpose);
+  a.anchor !== 'event' &&
+  matterOf(a.purpose) === matterOf(b.purpose) &&
+  // A shorter time to do something else, as to save a work permit, must not hide the time to appeal.
+  (b.purpose !== 'appeal' ||
+    a.purpose === 'appeal' ||
+    b.passage.isSmallPrint ||
+    a.passage.paragraph === b.passage.paragraph);
 
 function coversPeriod({ date, purpose }: FoundDate, period: ActionPeriod, sent: Day | undefined): boolean {
   if (purpose)

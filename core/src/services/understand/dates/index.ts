@@ -21,7 +21,7 @@ import { TO_BE_SET } from './wording';
 
 type DateFacts = Pick<Facts, 'dates' | 'periods' | 'dateToBeSet' | 'doubts'>;
 
-/** A letter of no known kind gets its printed dates, and no sums. */
+/** For a letter that needs no date. */
 const NO_CUES: KindCues = {
   senders: [],
   beats: [],
@@ -37,7 +37,7 @@ const NO_CUES: KindCues = {
 /** A denial's warning about staying is not an order to leave by a date. */
 const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decision'];
 /** An order made in absence can be enforced at once: a date months away would reassure falsely. */
-const QUOTES_PERIODS: KindId[] = ['court-absentia-order', 'unknown-notice'];
+const QUOTES_PERIODS: KindId[] = ['court-absentia-order'];
 const YOU_MUST = cue('(you|respondent|applicant) (must|shall|(are|is) required to)');
 
 /** Their reasoning quotes the rules on time limits, so only what is said to the holder or of this decision counts. */
@@ -89,7 +89,7 @@ export async function datesOf(
       (period.purpose === 'depart' || QUOTES_PERIODS.includes(kind) || YOU_MUST.test(period.passage.text)),
   );
 
-  const all = [...dates, ...counted.dates];
+  const all = [...dates, ...counted.dates].map((date, _, others) => withUsualPurpose(date, others, cues));
   const dateToBeSet =
     cues.event !== undefined &&
     !all.some(isEvent) &&
@@ -126,6 +126,13 @@ function asHolderSeesIt(date: FoundDate, kind: KindId, all: FoundDate[]): FoundD
   if (kind === 'court-relief-granted' && date.purpose === 'appeal')
     return { ...date, role: 'history', purpose: undefined };
   return date;
+}
+
+/** A letter often says what to do in one sentence and by when in the next. Its only deadline is for what its kind is for. */
+function withUsualPurpose(date: FoundDate, all: FoundDate[], { deadlineFor }: KindCues): FoundDate {
+  const isOnlyDeadline = all.every((other) => (other.role === 'deadline') === (other === date));
+  const isVague = date.purpose !== 'pay' && date.purpose !== 'depart';
+  return deadlineFor && isOnlyDeadline && isVague ? { ...date, purpose: deadlineFor } : date;
 }
 
 /** One entry for each day and role, keeping the mention that has the time. */

@@ -7,11 +7,11 @@ import { timeFor } from './times';
 
 const OWN_DATE = cue(
   '(notice|letter|decision|order|rfe|issue|mailing) date$',
-  'date of (this |the )?(notice|letter|decision|order|issue|issuance)$',
+  'date of (this |the )?(notice|letter|decision|order|issue|issuance)( and (mailing|service))?$',
   '^date (issued|mailed|sent|ordered)$',
 );
 const ISSUED = cue(
-  '^(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( and (personally )?(served|mailed))?( on)?$',
+  '^(letter )?(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( and (personally )?(served|mailed))?( on)?$',
   '^from ~ ~ sent$',
 );
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');

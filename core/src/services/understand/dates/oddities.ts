@@ -30,10 +30,14 @@ export function oddities(
     // A receipt or an approval seldom sets a deadline, and says so plainly when it does.
     ...(cues.periods || cues.needs
       ? []
-      : deadlines.filter((date) => !date.sum && !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)))),
+      : deadlines.filter(
+          (date) => !date.sum && !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)),
+        )),
     // Only a court sets one day after another to answer by. Elsewhere, one of the two has been replaced.
     ...(!cues.senders.includes('court') && cues.periods
-      ? deadlines.filter(({ purpose }) => purpose !== 'pay' && purpose !== 'status-ends' && purpose !== 'depart').slice(1)
+      ? deadlines
+          .filter(({ purpose, sum }) => !sum && purpose !== 'pay' && purpose !== 'status-ends' && purpose !== 'depart')
+          .slice(1)
       : []),
     // A printed day was set aside as old, and only a sum took its place.
     ...(cues.needs === 'deadline' && deadlines.every(({ sum }) => sum)

@@ -19,13 +19,20 @@ const VALUES = new Map([
 const WORD = `(?:${[...VALUES.keys()].reverse().join('|')}|hundred(?: and)?)`;
 const DIGITS = '[0-9][0-9Oo]{0,2}';
 const PERIOD = new RegExp(
-  `(?:(?<![a-z])(?<words>${WORD}(?:[ -]?${WORD}){0,3})(?: ?\\( ?(?<check>${DIGITS}) ?\\))?|(?<![0-9$.,/])(?<digits>${DIGITS})(?:\\)|(?:st|nd|rd|th)(?= (?:calendar )?day (?:after|following|from)))?)` +
+  `(?:(?<![a-z])(?<words>${WORD}(?:[ -]?${WORD}){0,3})(?: ?\\( ?(?<check>${DIGITS}) ?\\))?|(?<![0-9$.,/])(?<digits>${DIGITS})\\)?)` +
     '[ -]?(?:(?<business>business|working)|calendar|consecutive)?[ -]?(?<unit>day|week|month|year)s?(?![a-z]{4})',
   'gi',
 );
 
+/** "The thirtieth day after" is thirty days. Each is rewritten in as many characters, so that positions hold. */
+const withoutOrdinals = (text: string) =>
+  text.replace(
+    /\b(?:(\d+)(?:st|nd|rd|th)|(seven|ten|\w+teen)th|(\w+t)ieth)(?= (?:calendar )?day (?:after|following|from))/gi,
+    (whole, digits, small, tens) => (digits ?? small ?? `${tens}y`).padStart(whole.length),
+  );
+
 export function findPeriods(text: string): PrintedPeriod[] {
-  return [...text.matchAll(PERIOD)].flatMap((match) => {
+  return [...withoutOrdinals(text).matchAll(PERIOD)].flatMap((match) => {
     const { words, check, digits = '', business, unit = '' } = match.groups ?? {};
     const amount = words ? valueOfWords(words) : numberOf(digits);
     if (!amount) return [];

@@ -22,7 +22,7 @@ const OPENS_PERIOD = cue(
 );
 const ANCHORS = {
   letter: cue(
-    '(this|the|our|its|today s) (date|letter|notice|decision|order|request|denial|refusal|email|message)',
+    '(this|the|the present|our|its|today s) (date|letter|notice|decision|order|request|denial|refusal|email|message)',
     'today|above date|notice date|date of notice|oral decision',
   ),
   service: cue('service|served|mailing|mailed|receipt|receiv(e|ing)'),

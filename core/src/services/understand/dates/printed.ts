@@ -73,7 +73,7 @@ function finalRole({ mention, role }: Placed, eventCount: number, { cues, letter
   const opening = letter.passages.filter(({ isSmallPrint }) => !isSmallPrint).map(({ text }) => lastCue(EVENTS, text));
   return (
     named ??
-    (eventCount === 1 && cues.event === 'appointment' ? opening.find(Boolean) : undefined) ??
+    (eventCount === 1 && (cues.event ?? 'appointment') === 'appointment' ? opening.find(Boolean) : undefined) ??
     cues.event ??
     'appointment'
   );

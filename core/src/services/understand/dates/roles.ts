@@ -22,7 +22,7 @@ export interface Setting {
 
 export function roleOf(mention: Mention, previous: Role | undefined, hasTime: boolean, setting: Setting): Role {
   const { date, before, passage } = mention;
-  const lead = leadOf(mention);
+  const lead = hasTime && wording.FOR_AN_EVENT.test(mention.after) ? 'event' : leadOf(mention);
   const isExpected = hasTime && (setting.cues.event !== undefined || passage.isProse);
   if (isFormStamp(mention, setting.letter) || isPrintStamp(mention)) return 'history';
   if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) {

@@ -21,6 +21,7 @@ const OFFICE_HOURS = cue(
   'open',
 );
 const ANNOUNCES_TIME = cue('(begins?|starts?|time is|report|appear|arrive|be there|come) ~ (at|by)?');
+const TIME_CHANGES = /^.*\b(?:chang|mov|resched)\w*,? from \d[\d: .apm]*? to (?=\d\d?:)/i;
 const RIGHT_BEFORE = /^[\s,]*(?:\w+ (?:time )?)?(?:on)?(?: the)?[\s,]*$/i;
 /** "The 1:30 PM master calendar session on June 1" */
 const SESSION_ON = new RegExp(`${RIGHT_BEFORE.source}|^ (?:[a-z]+ ){1,3}(?:on|of) $`, 'i');
@@ -30,6 +31,8 @@ const NEARBY = 8;
 /** The time of day that goes with a date: in its sentence, in a cell beside or under it, or in the next sentence. */
 export function timeFor(mention: Mention, letter: Letter): FoundTime | undefined {
   const { passage, start, end, before, after } = mention;
+  const oldTime = TIME_CHANGES.exec(after)?.[0] ?? '';
+  if (oldTime) return firstTime(sliceStrand(passage, end + oldTime.length, end + after.length), true);
   const following = firstTime(sliceStrand(passage, end, end + after.length), true);
   if (following && !/\b(?:has been|is|was) (?:re|mov|chang|cancel)/.test(after.slice(0, following.start)))
     return following;

@@ -15,13 +15,13 @@ export const LEADS = {
     '(by|before|until)( the)?( close of business| end of (the )?(business )?day)?( on)?( the)?( this date| the following date| date)?$',
     '(no|not) later than',
     '(by|before) the date (stamped|shown|written|entered|given|printed|below)',
-    'on or before|up to and including',
-    '(arrives?|received|submitted|filed|postmarked|reach(es|ing) us) after$',
+    'on or before|to and including|before the end of$',
+    '(arrives?|arriving|received|submitted|filed|postmarked|reach(es|ing) us) after$',
     '(accept|consider|receive) ~ through$|(time|year|period) is up( on)?$|cut off',
     'due',
     'deadlines?',
     '(last|final) (day|date)',
-    '(record|period|window|time) ~ (closes?|ends?|lapses?|runs? (out|through|to))( on)?$',
+    '(record|period|window|time|opportunity) ~ (closes?|ends?|lapses?|runs? (out|through|to))( on)?$',
     '(held|open|kept|have|has|given|allowed) ~ through$',
     'postmark(ed)?',
     '(respond|response|reply|pay|payment|filing|call up|appeal|return|submit|submission|cut off) (by|date)',
@@ -32,7 +32,7 @@ export const LEADS = {
   ),
   history: cue(
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
-    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid)( (on|as of))?( or about)?( the)?$',
+    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid|made)( (on|as of))?( or about)?( the)?$',
     '(hearing|interview) (was )?(held|conducted)( on)?$',
     'time of (arrival|entry|service|issuance)',
     '^(received|filed) ~ (court|eoir|uscis|board|clerk|mailroom)',
@@ -48,10 +48,11 @@ export const TIME_RUNS_OUT = cue(
 
 /** Words after a date, or in the next sentence, that make it a last day. */
 export const TRAILS_A_DEADLINE = cue(
-  '^(is|as) (the|your) (last day|deadline|due date)',
+  '^(is|as) (the|your) (last day|latest|deadline|due date|cut off)',
   '^(will not be|is not|cannot be) (considered|accepted|reviewed)',
   '^(or (earlier|sooner|before)|at the latest)',
 );
+export const FOR_AN_EVENT = cue('^(at # # (a|p) m )?for (a|an|your) ~ (hearing|interview)');
 export const BY_THEN = cue('(by|before|no later than) (then|that (day|date))');
 /** A table's verdict on one of its rows. */
 export const ROW_CALLED_OFF = cue(

@@ -11,6 +11,7 @@ const SEND = cue(
   '(evidence|documents?|items?) (requested|needed|required)',
   '(requested|required|missing) (evidence|documents?|items?)',
   '(may|can) include',
+  '(evidence|documents?|items?)( s)? (checked|marked|listed|below)|(checked|marked|following) (evidence|documents?|items?)',
 );
 const NOT_WANTED = cue(
   '(do|must|may|should) not (bring|send|submit|carry)',
@@ -20,10 +21,21 @@ const NOT_WANTED = cue(
   'leave ~ at home',
 );
 const ABOUT_THE_REPLY = cue('response|reply|address|together|at one time|deadline|due');
+const ASKS_OUTRIGHT = cue('^((please|also|therefore|you must|you should) )*(submit|provide|supply|send|furnish)');
+const HOW_TO_ANSWER = cue(
+  'within|no later than|everything|requested (evidence|information)|photocopies|any document|language other than',
+);
 const MOST_ITEMS = 25;
 
 export const itemsToBring = (letter: Letter) => itemsAfter(letter, BRING);
-export const evidenceAsked = (letter: Letter) => itemsAfter(letter, SEND);
+
+/** Returning the letter, and the rules on copies and time, are how to answer and not what is missing. */
+export const evidenceAsked = (letter: Letter) =>
+  itemsAfter(letter, SEND).filter(
+    ({ text, ids }) =>
+      ids.some((id) => id !== 'notice' && id !== 'translation') ||
+      !(ids.includes('notice') || HOW_TO_ANSWER.test(text)),
+  );
 
 /** The list that follows a request, or the request itself where it names things in a sentence. */
 function itemsAfter(letter: Letter, request: Cue): Item[] {
@@ -34,7 +46,8 @@ function itemsAfter(letter: Letter, request: Cue): Item[] {
     const list = listAfter(letter, passage);
     if (list.length) return list.map(itemOf);
     const item = itemOf(passage);
-    return passage.isProse && (passage.isItem || (item.ids.length && !ABOUT_THE_REPLY.test(passage.text)))
+    return passage.isProse &&
+      (passage.isItem || ((item.ids.length || ASKS_OUTRIGHT.test(passage.text)) && !ABOUT_THE_REPLY.test(passage.text)))
       ? [item]
       : [];
   });

@@ -9,17 +9,21 @@ const REASONS = [
   cue(
     '(denied|deny|denying|rejected|rejecting|returned|returning|revoked?|revoking|refused|ineligible) ~ (because|due to|since)',
     '^because ~ (denied|rejected|revoked)',
+    'abandoned and (is )?denied|is (therefore )?denied as abandoned',
   ),
   cue('(following|these) reasons?( s)?$', '^reasons?( s)?( for ~)?$'),
   cue(
-    '(you|petitioner|applicant|evidence|record|reply|response) ~ (not|failed to|neither) ~ (establish(ed)?|shown?|demonstrated?|met|meet|prove[dn]?|submit(ted)?|respond(ed)?|appear(ed)?)',
+    '(you|petitioner|applicant|evidence|record|reply|response) ~ (not|failed to|neither) ~ (establish(ed)?|shown?|demonstrated?|met|meet|prove[dn]?|submit(ted)?|respond(ed)?|appear(ed)?|overcome)',
   ),
   cue(
     '(records?|evidence|review) (shows?|indicates?|reveals?|revealed)',
     'you are (not eligible|ineligible|inadmissible)',
     'is inadmissible',
+    '(officer|inspector|memorandum|investigation) (found|states|reports)|(unable to|could not) (verify|be verified)|testimony conflicted|(you testified|you admitted) that',
   ),
 ];
+/** What may follow, and the paragraph on unlawful presence that denials print whatever their reason. */
+const NO_REASON = cue('(will|may) (be|result)', 'present in the united states contrary to law');
 const LONGEST = 500;
 
 /** The letter's own words for why it says no. */
@@ -27,7 +31,7 @@ export function reasonOf(letter: Letter): Quote | undefined {
   const stated = REASONS.flatMap((reason, rank) =>
     letter
       .find(reason)
-      .filter(({ passage }) => !passage.isSmallPrint && !isConditional(passage.text))
+      .filter(({ passage }) => !passage.isSmallPrint && !isConditional(passage.text) && !NO_REASON.test(passage.text))
       .map(({ passage }) => ({ rank, passage: rank === 1 ? letter.passages[passage.index + 1] : passage })),
   );
   const passage = minBy(stated, ({ rank }) => rank)?.passage;

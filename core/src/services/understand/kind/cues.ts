@@ -41,6 +41,8 @@ const kindCuesSchema = z.strictObject({
   event: z.enum(['hearing', 'biometrics', 'appointment']).optional(),
   /** The date without which the answer is uncertain. `appeal` is a deadline, unless the holder waived appeal. */
   needs: z.enum(['event', 'deadline', 'appeal', 'departure', 'expiry']).optional(),
+  /** What this kind's deadline is for. */
+  deadlineFor: z.enum(['respond', 'appeal', 'file']).optional(),
   /** This kind calls a date off, so one that stands must be named as new. */
   callsOff: z.boolean().optional(),
   /** A printed period to act within is a deadline on this kind. */

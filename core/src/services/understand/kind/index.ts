@@ -26,7 +26,7 @@ const HEAD_START = 3.5;
 const UNSURE = 0.5;
 
 const IMMIGRATION_WORDS = cue(
-  'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number',
+  'immigration|immigrant|nonimmigrant|visa|asylum|alien|uscis|naturalization|parole|green card|i-94|receipt number|deport(ed|ation)?|(ice|dhs) (officer|agent|case)',
 );
 
 const NOT_GOVERNMENT = cue(

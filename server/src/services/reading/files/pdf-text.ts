@@ -1,6 +1,7 @@
 import type { PDFiumPage } from '@hyzyla/pdfium';
 import { MARK } from '@notice/core';
 import type { Piece } from '../page/lines';
+import type { PrintedText } from './types';
 
 /** PDFium's C functions. The library wraps none that give a character's place, so we call them as it does. */
 type Pdfium = Record<`_FPDF${string}`, (...values: number[]) => number> & {
@@ -9,10 +10,13 @@ type Pdfium = Record<`_FPDF${string}`, (...values: number[]) => number> & {
 };
 
 const INVISIBLE_TEXT = 3;
+const PATH_OBJECT = 2;
 const IMAGE_OBJECT = 3;
 const LINK_ANNOTATION = 2;
 /** An image over this share of the page is a scan, or may hold part of the letter. */
 const LARGE_IMAGE = 0.2;
+/** A path of so few segments and over so many points long is one rule or frame. */
+const RULE = { segments: 5, length: 30 };
 const MOST_CHARACTERS = 20_000;
 const GLYPHS: Record<string, string> = {
   '□': MARK.empty,
@@ -28,7 +32,7 @@ const GLYPHS: Record<string, string> = {
  * The page's own text, if that is all there is to see. A scan's hidden text is often bad OCR, and the values of form
  * fields are in no text layer: such pages are read from their pixels.
  */
-export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefined {
+export function visibleTextOf(page: PDFiumPage, scale: number): PrintedText | undefined {
   const pdfium: Pdfium = page['module'];
   const call = (name: string, ...values: number[]) => pdfium[`_FPDF${name}`]?.(...values) ?? 0;
   const handle: number = page['pageIdx'];
@@ -38,12 +42,24 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
   const floats = () => new Float32Array(pdfium.HEAPU8.buffer, scratch, 4);
   const indexes = (count: number) => Array.from({ length: Math.max(0, count) }, (_, i) => i);
 
+  function sizeOf(object: number) {
+    call('PageObj_GetBounds', object, scratch, scratch + 4, scratch + 8, scratch + 12);
+    const [left = 0, bottom = 0, right = 0, top = 0] = floats();
+    return { width: right - left, height: top - bottom };
+  }
+
+  function mayDrawABox(object: number): boolean {
+    const type = call('PageObj_GetType', object);
+    if (type !== PATH_OBJECT) return type > PATH_OBJECT;
+    const { width, height } = sizeOf(object);
+    return Math.max(width, height) < RULE.length || call('Path_CountSegments', object) > RULE.segments;
+  }
+
   function showsMore(object: number): boolean {
     if (call('PageObj_GetType', object) !== IMAGE_OBJECT)
       return call('TextObj_GetTextRenderMode', object) === INVISIBLE_TEXT;
-    call('PageObj_GetBounds', object, scratch, scratch + 4, scratch + 8, scratch + 12);
-    const [left = 0, bottom = 0, right = 0, top = 0] = floats();
-    return (right - left) * (top - bottom) > LARGE_IMAGE * originalWidth * originalHeight;
+    const { width, height } = sizeOf(object);
+    return width * height > LARGE_IMAGE * originalWidth * originalHeight;
   }
   /** A form object is a group of others; scanners often wrap their page in one. */
   const withMembers = (object: number, depth = 0): number[] =>
@@ -97,7 +113,8 @@ export function visibleTextOf(page: PDFiumPage, scale: number): Piece[] | undefi
       lastMiddle = box.middle;
     }
     // Text with no known letters, set sideways, or drawn as outlines is there only for the eye.
-    return unmapped > count / 10 || (count < 30 && objects.length > 0) ? undefined : pieces;
+    if (unmapped > count / 10 || (count < 30 && objects.length > 0)) return undefined;
+    return { pieces, hasDrawings: objects.some(mayDrawABox) };
   } finally {
     pdfium.wasmExports.free(scratch);
   }
@@ -108,8 +125,7 @@ function addCharacter(pieces: Piece[], text: string, box: Omit<Piece, 'glyphs'>,
   const piece = pieces.at(-1);
   const gap = piece ? (box.left - piece.right) / piece.height : Infinity;
   // A typewriter font's space is as wide as its letters, which can be wider than some fonts say that they are tall.
-  const widestGap =
-    piece?.glyphs.at(-1)?.text === ' ' ? Math.max(0.9, (1.1 * (box.right - box.left)) / piece.height) : 0.9;
+  const widestGap = piece ? Math.max(0.9, (1.1 * (box.right - box.left)) / piece.height) : 0.9;
   const continues = piece && Math.abs(drop) < 0.4 * piece.height && gap > -1.5 && gap < widestGap;
   const glyph = { text, confidence: 1, x: (box.left + box.right) / 2 };
   // Some programs make bold type by printing each letter twice.

@@ -33,8 +33,8 @@ export const openPdfPage = (bytes: Uint8Array, index: number): Promise<OpenedPag
     const page = document.getPage(index);
     const { originalWidth, originalHeight } = page.getOriginalSize();
     const longest = Math.max(originalWidth, originalHeight);
-    const pieces = visibleTextOf(page, SIDE.withText / longest);
-    if (pieces) return { image: await render(page, SIDE.withText / longest), pieces };
+    const text = visibleTextOf(page, SIDE.withText / longest);
+    if (text) return { image: await render(page, SIDE.withText / longest), text };
     return withSmallCopy(await render(page, SIDE.forReading / longest));
   });
 

@@ -39,7 +39,7 @@ const space = (x: number): Glyph => ({ text: ' ', confidence: 1, x });
 export function pageOf(
   pieces: Piece[],
   boxes: PlacedBox[],
-  page: Pick<PageReading, 'width' | 'height' | 'source'>,
+  page: Pick<PageReading, 'width' | 'height' | 'source' | 'covered'>,
 ): PageReading {
   const legible = pieces.filter(
     (piece) => inked(piece).length > 0 && (meanConfidence(inked(piece)) >= NOISE || inked(piece).length > 8),

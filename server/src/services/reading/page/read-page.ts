@@ -1,8 +1,9 @@
 import type { PageReading } from '@notice/core';
-import type { OpenedPage } from '../files/types';
+import type { OpenedPage, PrintedText } from '../files/types';
 import type { Grey } from '../pixels';
 import type { Pool } from '../pool';
 import type { CheckBox } from './check-boxes';
+import { coveredEnds } from './covers';
 import { type Curve, endOf, lengthOf, pointAlong, startOf } from './curves';
 import { findLines } from './find-lines';
 import { alreadyFlat, flatten, type Flattening } from './flatten';
@@ -25,11 +26,11 @@ const TASKS_A_WORKER = 6;
 const MOST_LINES = 1500;
 
 export const readPage = (pool: Pool, page: OpenedPage) =>
-  'pieces' in page ? fromText(pool, page.image, page.pieces) : fromPixels(pool, page.image, page.small);
+  'text' in page ? fromText(pool, page.image, page.text) : fromPixels(pool, page.image, page.small);
 
-async function fromText(pool: Pool, image: Grey, pieces: Piece[]): Promise<ReadPage> {
+async function fromText(pool: Pool, image: Grey, { pieces, hasDrawings }: PrintedText): Promise<ReadPage> {
   const flat = alreadyFlat(image);
-  const places = pieces.flatMap(placesForABox);
+  const places = pieces.flatMap((piece) => placesForABox(piece, hasDrawings));
   const boxes = await inBatches(pool, places, (batch) => pool.run('checkBoxes', image, batch), 1);
   return {
     image,
@@ -51,12 +52,18 @@ async function fromPixels(pool: Pool, image: Grey, small: Grey): Promise<ReadPag
     curves.map((curve, i) => ({ curve, characters: characters[i] ?? [] })),
     missed,
   );
+  const covered = coveredEnds(image, curves).map((end) => ({ ...flat.toFlat(end), width: 0, height: end.height }));
   const pieces = lines.map((line) => pieceOf(line.curve, line.characters, flat));
   return {
     image,
     flat,
     curves: lines.map(({ curve }) => curve),
-    reading: pageOf(pieces, placed(curves, boxes, flat), { width: flat.width, height: flat.height, source: 'image' }),
+    reading: pageOf(pieces, placed(curves, boxes, flat), {
+      width: flat.width,
+      height: flat.height,
+      source: 'image',
+      covered,
+    }),
   };
 }
 
