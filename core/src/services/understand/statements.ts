@@ -34,7 +34,13 @@ const UNREAL = cue(
   'nothing',
 );
 const EARLIER_LETTER = cue(
-  '((issued|sent|mailed|served) (you |to you )?(a|our|the)|(response|responded|reply) to (our|the)) notice of$',
+  '((issued|sent|mailed|served) (you |to you )?(a|our|the)|(response|responded|reply) to (our|the)|#) notice of$',
+);
+const GRANTS = cue('(granted|approved)$');
+/** In "the motion to pretermit asylum is granted", it is not asylum that is granted. */
+const SIDE_REQUEST = cue(
+  '(motion|request) ~ to (continue|extend|change|reschedule|postpone|amend|withdraw|accept|file|reopen|pretermit|waive|expedite)',
+  'extension of time|continuance|fee waiver',
 );
 const WORDS_THAT_BIND = 5;
 
@@ -46,6 +52,9 @@ export function isStated({ passage, start, end, between }: Hit): boolean {
   return (
     !CONDITION.test(before) &&
     !EARLIER_LETTER.test(before) &&
+    !(
+      GRANTS.test(passage.text.slice(start, end)) && SIDE_REQUEST.test(before.split(/;|, and | and the /).at(-1) ?? '')
+    ) &&
     !CONDITION.test(`- x ${between}`) &&
     !UNREAL.test(`${justBefore} ${between}`.replace(/\bmay +[io\d]{1,2}\b|\bno\.? ?:? ?a?\d/gi, '')) &&
     !/^[ ,]*(?:only )?(?:if|unless)\b/i.test(passage.text.slice(end))

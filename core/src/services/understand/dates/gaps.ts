@@ -16,6 +16,9 @@ const DATE_LABEL = cue(
 const BREAKS_OFF = cue(
   '(no later than|on or before|(received|due|respond|submitted|filed) by|(scheduled|held|appear|report) (for|on))( at #~)?$',
 );
+const ANNOUNCES_A_DAY = /\b(?:scheduled|rescheduled|appear|report)\b.* on ?:$/i;
+/** How many labels and values can stand between such a sentence and its date. */
+const REACH = 7;
 const NOT_APPLICABLE = /^\W*(?:n\/?a|none|waived|not applicable)\b/i;
 
 const givesDate = ({ text }: Passage) =>
@@ -27,11 +30,16 @@ export function emptyDateSpots(letter: Letter, isAppealWaived: boolean): Spot[] 
     .filter(({ text }) => !isAppealWaived || !/^appeal/i.test(text))
     .filter((passage) => !passage.isSmallPrint && !givesDate(passage))
     .filter((passage) =>
-      passage.isProse ? !/[.:]$/.test(passage.text) && BREAKS_OFF.test(passage.text) : DATE_LABEL.test(passage.text),
+      passage.isProse
+        ? ANNOUNCES_A_DAY.test(passage.text) || (!/[.:]$/.test(passage.text) && BREAKS_OFF.test(passage.text))
+        : DATE_LABEL.test(passage.text),
     )
     .filter(
       (label) =>
-        ![...valuePlaces(letter, label), letter.passages[label.index + 1]].some((place) => place && givesDate(place)),
+        ![
+          ...valuePlaces(letter, label),
+          ...letter.passages.slice(label.index + 1, label.index + 1 + (ANNOUNCES_A_DAY.test(label.text) ? REACH : 1)),
+        ].some(givesDate),
     )
     .map(spotAround);
 }

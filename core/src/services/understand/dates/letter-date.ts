@@ -11,7 +11,7 @@ const OWN_DATE = cue(
   '^date (issued|mailed|sent|ordered)$',
 );
 const ISSUED = cue(
-  '^(letter )?(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|retrieved)( and (personally )?(served|mailed))?( on)?$',
+  '^(letter )?(issued|mailed|sent|dated|entered|decided|signed|ordered|printed|prepared|written|retrieved)( and (personally )?(served|mailed))?( on)?$',
   '^from ~ ~ sent$',
 );
 const PLAIN = cue('^(today s )?date$', '(a|no|file) ~ # date$');
@@ -30,6 +30,7 @@ export const SERVED = cue(
 
 /** A post-dated letter is possible; one from next month is an appointment. */
 const DAYS_AHEAD = 10;
+const LONG_AGO = 3 * 365;
 const HEAD_OF_PAGE = 0.3;
 /** The rank of a date that stands alone at the head of the letter. */
 const DATELINE = 2;
@@ -44,13 +45,16 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
   // An email's header gives the time that it was sent.
   const isEmail = letter.passages.slice(0, 5).some(({ text }) => /^From:/.test(text));
   const isTimed = (mention: Mention) => !isEmail && timeFor(mention, letter) !== undefined;
+  const latest = mentions.reduce((last, { date = '' }) => (date > last && date <= today ? date : last), '');
   const rankOf = (mention: Mention): number => {
     const { labels, passage, before, after, date } = mention;
     const [label = ''] = labels;
+    const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.slice(0, 2).some((text) => OWN_DATE.test(text)) && !passage.isProse && isOwnLabel(labels)) return 0;
     if (date && date > addDays(today, DAYS_AHEAD)) return Infinity;
+    // A year written by hand beside a signature is easily misread.
+    if (date && latest && daysBetween(date, latest) > LONG_AGO && !isAtHead) return Infinity;
     if (!passage.isProse && labels.slice(0, 2).some((text) => BIRTH.test(text)) && !PLAIN.test(label)) return Infinity;
-    const isAtHead = passage.page === firstPage && passage.depth < HEAD_OF_PAGE;
     if (labels.some((text) => ISSUED.test(text)) && isOwnLabel(labels)) return isAtHead ? 1 : 3;
     if ((labels.some((text) => PLAIN.test(text)) || GLUED_LABEL.test(label)) && isOwnLabel(labels) && !isTimed(mention))
       return isAtHead ? 1 : 3;
@@ -75,7 +79,7 @@ const NAMES_ANOTHER_DATE = cue(
   'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
   '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',
   'date (and|of) (time|hearing|interview|appointment)',
-  'charging document|reported|next|paid',
+  'charging document|reported|next|paid|last|postmark|by$',
 );
 
 /** A neighbouring cell's label is not this date's when a nearer label already names another date. */

@@ -56,7 +56,7 @@ function labelsAround(letter: Letter, passage: Passage, strand: Strand): string[
   // Paper forms name a blank underneath it: "(Date)".
   const caption = neighbour(letter, passage, 'below', spotOf(strand).box);
   const isFirstRow = above === neighbour(letter, passage, 'above');
-  const row = isFirstRow ? [] : rowOf(letter, passage);
+  const row = isFirstRow && above && !hasDate(above) ? [] : rowOf(letter, passage);
   const rowHeading = row.some(hasDate) || row[0] === left ? undefined : row[0];
   const leftFirst = !isFirstRow || (left?.text.endsWith(':') && !above?.text.endsWith(':'));
   return [

@@ -13,6 +13,8 @@ const DEMANDS = cue(
   'must|shall|(is|are|remains?|still|response|payment) due|^(due|deadline)|deadline is|required|need to|no later than|on or before|please',
 );
 
+const MORE_TIME = cue('(motion|request) (for|to) (an )?(extension|extend|more time)');
+
 export function oddities(
   dates: FoundDate[],
   { letter, mentions, cues, letterDate, today }: Setting & { mentions: Mention[] },
@@ -20,6 +22,7 @@ export function oddities(
   const deadlines = dates.filter(({ role }) => role === 'deadline');
   const wordsOf = ({ date }: FoundDate) =>
     mentions.filter((mention) => mention.date === date).map(({ labels, after }) => `${labels.join(' ')} ${after}`);
+  const isAboutMoreTime = letter.find(MORE_TIME).some(({ passage }) => !passage.isProse);
   const odd = [
     // Without the letter's own date, a day that has passed may be only part of its story.
     ...(letterDate ? [] : [...dates.filter(isEvent), ...deadlines].filter(({ date }) => date < today)),
@@ -34,7 +37,7 @@ export function oddities(
           (date) => !date.sum && !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)),
         )),
     // Only a court sets one day after another to answer by. Elsewhere, one of the two has been replaced.
-    ...(!cues.senders.includes('court') && cues.periods
+    ...(cues.periods && (!cues.senders.includes('court') || isAboutMoreTime)
       ? deadlines
           .filter(({ purpose, sum }) => !sum && purpose !== 'pay' && purpose !== 'status-ends' && purpose !== 'depart')
           .slice(1)

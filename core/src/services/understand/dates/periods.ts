@@ -65,6 +65,8 @@ const LOOKS_AHEAD = cue(
   IMPERATIVE,
 );
 
+const FROM_HERE = cue('^(from|of|after|following) (today|the date above|(the date of )?this)');
+
 const BINDS = cue(
   'you|your|respondents?|applicants?|petitioner|party|parties|must|shall|should|please|due|deadline|appeals?|motions?|response',
   IMPERATIVE,
@@ -76,7 +78,7 @@ export const setsADuty = ({ text, isProse }: Passage, end: number) =>
     'past' &&
   !NO_DEADLINE.test(text) &&
   !/^See /.test(text) &&
-  (!isProse || LOOKS_AHEAD.test(text));
+  (!isProse || LOOKS_AHEAD.test(text) || FROM_HERE.test(text.slice(end)));
 
 export function periodsOf(letter: Letter): ActionPeriod[] {
   const periods = letter.passages.flatMap((passage) => {
@@ -90,7 +92,13 @@ export function periodsOf(letter: Letter): ActionPeriod[] {
       const last = printed.slice(i).findLast((other) => other.start - period.end < 60) ?? period;
       const anchor = anchorOf(RUNS_FROM.test(after) || RUNS_BACK.test(after) ? after : passage.text.slice(last.end));
       // "Assets that can be sold within one year" has no start, and nobody who must act.
-      if (!RUNS_FROM.test(after) && anchor === 'service' && passage.isProse && !BINDS.test(passage.text)) return [];
+      if (
+        !RUNS_FROM.test(after) &&
+        anchor === 'service' &&
+        passage.isProse &&
+        (passage.isSmallPrint || !BINDS.test(passage.text))
+      )
+        return [];
       // A period that runs from this very letter is a time limit, whatever its verb.
       const purpose =
         purposeOf(before, after) ??

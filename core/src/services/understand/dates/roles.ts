@@ -24,7 +24,8 @@ export function roleOf(mention: Mention, previous: Role | undefined, hasTime: bo
   const { date, before, passage } = mention;
   const lead = hasTime && wording.FOR_AN_EVENT.test(mention.after) ? 'event' : leadOf(mention);
   const isExpected = hasTime && (setting.cues.event !== undefined || passage.isProse);
-  if (isFormStamp(mention, setting.letter) || isPrintStamp(mention)) return 'history';
+  if (isFormStamp(mention, setting.letter) || wording.VISIT_MADE.test(before) || isPrintStamp(mention))
+    return 'history';
   if (previous === 'valid-from' && /^\W*(?:to|through|thru|until)?\W*$/i.test(before)) {
     const isValidity = !passage.isProse || (wording.VALIDITY.test(passage.text) && !isPast(date, setting));
     return isValidity ? 'expiry' : 'history';

@@ -99,9 +99,9 @@ function retireLoggedCheckIns(placed: Placed[]) {
   const events = withRole(placed, 'event');
   const logged = events.filter((one) => /next/i.test(labelsOf(one)) && !one.mention.passage.isProse);
   const attended = placed.filter((one) => one.mention.date && /^date reported/i.test(labelsOf(one)));
-  const isOutdated = (one: Placed) =>
-    logged.includes(one) && logged.some(({ mention }) => (mention.date ?? '') > (one.mention.date ?? '9'));
-  for (const one of events) if (isOutdated(one) || attended.some((day) => !differInDay(one, day))) one.role = 'history';
+  const isOutdated = (one: Placed) => logged.some(({ mention }) => (mention.date ?? '') > (one.mention.date ?? '9'));
+  const past = [...attended, ...logged.filter(isOutdated)];
+  for (const one of events) if (past.some((day) => !differInDay(one, day))) one.role = 'history';
 }
 
 /** "Report on or before 4 March" is the appointment of a letter that has no other. */

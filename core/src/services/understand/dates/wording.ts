@@ -32,7 +32,7 @@ export const LEADS = {
   ),
   history: cue(
     'birth|born|dob|priority date|(received|receipt|filing|filed|arrival|entry|approval|issued?) date|date (received|filed|reported|of (entry|arrival|filing|admission))',
-    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid|made)( (on|as of))?( or about)?( the)?$',
+    '(entered|arrived|admitted|filed|received|served|mailed|issued|approved|denied|signed|dated|sent|retrieved|printed|arrested|interviewed|booked|paid|made|taken)( (on|as of))?( or about)?( the)?$',
     '(hearing|interview) (was )?(held|conducted)( on)?$',
     'time of (arrival|entry|service|issuance)',
     '^(received|filed) ~ (court|eoir|uscis|board|clerk|mailroom)',
@@ -92,9 +92,10 @@ export const RECITES = cue(
   'lease|contract|insurance|licen(s|c)e|itinerary',
 );
 
+export const VISIT_MADE = cue('^(today s|this|last) (check in|report|visit)( date)?$');
 export const TELLS_THE_PAST = cue(
   '(was|were) (admitted|paroled|interviewed|released)',
-  '^(following|after|at) (your|the) (interview|hearing)',
+  '^(following|after|at|having passed) (your|the) (interview|hearing)',
 );
 
 export const FORMER = cue(
@@ -102,13 +103,13 @@ export const FORMER = cue(
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
   '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
   '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
-  '^from$|not on$|(presently|currently) due$|you asked to (change|move|reschedule)|had planned|(release|excuse) you from',
+  '^(from|was)$|not on$|^no (hearing|interview) on$|to cancel (the|your)|(presently|currently) due$|you asked to (change|move|reschedule)|had planned|(release|excuse) you from',
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
   '(cancell?ed|vacated|withdrawn|descheduled|cancellation|released|rescinded|dropped|struck|withdrew|superseded|replaces|supersedes|instead of|rather than)',
   '(told|asked) you to|(gave|allowed) you',
   'to (reschedule|move|postpone|continue|change|advance) (your|the) ~ (of|on|(set|scheduled) for)$',
-  '(notice|letter) (which|that) set',
+  '(notice|letter) (which|that) set|^which (had )?(set|scheduled|gave)',
   '(moved|changed|rescheduled|reset|continued|adjourned|postponed|advanced) from',
 );
 /** Its last word would otherwise end "rescheduled … for", which announces the new date. */
@@ -125,12 +126,12 @@ export const REPLACES = cue(
   '(is|been) (moved|rescheduled|rebooked|reset|advanced) (up )?(to|for)$|should (have )?read$',
 );
 export const CALLED_OFF = cue(
-  '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
+  '(is|be|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
   'no (hearing|interview) will (be held|take place)|had to be (moved|cancell?ed|postponed)',
   'off (the )?(court s )?(calendar|docket)',
-  '(will|would) not (take place|be held|go (forward|ahead)|work for you)|is lifted|given to (someone|another)',
+  '(will|would) (therefore )?not (take place|be held|go (forward|ahead)|work for you)|is lifted|given to (someone|another)',
   '^(cancell?ed|vacated)',
   '(cancell?ed|vacated) (by|on)',
 );
@@ -164,7 +165,7 @@ export const KEPT_AFTER = cue(
 export const ASKED_FOR = cue(
   '(moved|moves|asked|asks|request(s|ed)?|motion|sought|seeks) ~ (extend|extension|continue|continuance|reschedule|postpone|move|advance) ~ (to|until)( the)?$',
   '(you|respondent|counsel) (requested|asked for|proposed)( a| the)?( new)?( date| time| appointment)?( of| on| for)?$',
-  '(you|respondent|counsel|applicant) (has |have )?(asks?|asked|requests?|requested|moves?|moved|seeks?) (that|to|for) ~ (until|through|time to)$',
+  '(you|respondent|counsel|applicant) (has |have )?(asks?|asked|requests?|requested|moves?|moved|seeks?|wants|would like) ~ (until|through|time to|back to)$',
   'propos(es|ed|ing) to ~ by$',
   '^(requested|proposed|preferred) ~ date',
   'date (requested|proposed)$',

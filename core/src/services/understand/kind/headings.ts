@@ -58,6 +58,8 @@ export function headingsOf(letter: Letter): Heading[] {
     if (
       (passage.isItem && !passage.isTicked) ||
       labelsADate(letter, passage) ||
+      // A line that begins with a day is an entry in the case's history.
+      findDates(passage.text)[0]?.start === 0 ||
       (!passage.text.includes(' ') && (passage.size < 0.9 || !standsOut(passage)))
     )
       return [];

@@ -45,7 +45,8 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const isAboutImmigration = clues.sender.isOnLetterhead || letter.find(IMMIGRATION_WORDS).length > 0;
   const hasNoticeLabels = NOTICE_LABELS.every((label) => letter.find(label).length);
   const isFromAgency = clues.sender.isOnLetterhead || hasNoticeLabels;
-  const scamSigns = isAboutImmigration ? scamSignsOf(letter) : [];
+  const scam = scamSignsOf(letter);
+  const scamSigns = isAboutImmigration ? scam.signs : [];
   const unsure = (kind: KindId, doubt: Doubt['reason'] = 'kind-unsure') => ({
     kind,
     confidence: UNSURE,
@@ -76,7 +77,7 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
   // A kind that also prints the winner's wording is named too, so points cannot tell the two apart.
   const isContested = scores.some((score) => score.titled > 0 && score.points > ENOUGH && beats(score, best));
-  if (isContested || !best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
+  if (isContested || scam.hasMention || !best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }
 

@@ -1,5 +1,6 @@
 import { type Cue, cue } from '../../../utils/cue';
 import type { Facts } from '../../../utils/facts';
+import { unique } from '../../../utils/lists';
 import type { Letter, Passage } from '../layout/letter';
 
 type Sign = Facts['scamSigns'][number];
@@ -22,7 +23,10 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
   ),
   secrecy: cue('(keep|remain) ~ (secret|confidential) ~ (lawyers?|attorneys?|family)', 'tell (no one|nobody)'),
   'messaging-app': cue('whatsapp|telegram|facebook messenger|wechat'),
-  'lottery-win': cue('(you|your name) ~ (won|winner|selected|chosen) ~ (lottery|lucky draw)', 'lottery winner'),
+  'lottery-win': cue(
+    '(you|your name) ~ (won|winner|selected|chosen) ~ (lottery|lucky draw)',
+    'lottery winner|you have won',
+  ),
   'guaranteed-result': cue(
     '(we|payment) guarantees? ~ (approval|green card|visa)',
     'guaranteed (approval|green card|visa)',
@@ -32,38 +36,49 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
 };
 const SECRECY_ORDER = cue('do not (tell|contact|discuss|inform|consult|call) ~ (lawyers?|attorneys?)');
 const WARNS_OF_SCAMS = cue(
-  'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|is (a )?fraud',
+  'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|crooks|criminals|thieves|cheating you|pose as|is (a )?fraud',
   '^(anyone|if (anyone|someone))',
   'report (it|them)|hang up|(be|is) (suspicious|wary)|pretend(s|ing)?|posing',
-  '(callers?|anyone|anybody|someone|somebody|people|persons?|messages?|calls?|e mails?) (who|that|asking|demanding|claiming)',
+  '(callers?|an agent|anyone|anybody|someone|somebody|people|persons?|messages?|calls?|e mails?) (who|that|asking|demanding|claiming)',
 );
 const DISOWNS = cue(
-  'n?ever|not|nobody|no one|cannot|nor|no (officer|employee|official)',
+  'n?ever|not|nobody|no one|cannot|nor|no (officer|employee|official|judge|court|agency)',
   '(create|choose|set|reset) (a|your) (new )?password$',
   '(will|would) ~ ask (you )?(for|to)',
 );
 const PAYS = cue('pay|payment|fee|charge');
 const OFFICIAL_LOOKING_HOST =
-  /(?:[\w-]+\.)*[\w-]*(?:uscis|dhs-|ice-?gov|eoir-|immigration-?(?:gov|dept|office))[\w-]*(?:\.[\w-]+)*\.(?:com|org|net|info|us|online|site|co)\b(?!\.gov)|(?:uscis|dhs|ice|officer|immigration)[\w.-]*@(?:gmail|yahoo|outlook|hotmail|proton)\b/i;
+  /(?:[\w-]+\.)*[\w-]*(?:uscis|dhs-|ice-?gov|eoir-|immigration-?(?:gov|dept|office))[\w-]*(?:\.[\w-]+)*\.(?:com|org|net|info|us|online|site|co)\b(?!\.gov)|\.gov\.[\w-]+\.(?:com|org|net|info)\b|(?:uscis|dhs|ice|officer|immigration)[\w.-]*@(?:gmail|yahoo|outlook|hotmail|proton)\b/i;
 
-/** The signs of a scam that the letter shows. A real letter's warning about scams is not one. */
-export function scamSignsOf(letter: Letter): Sign[] {
-  const isDemand = (passage: Passage, end: number) =>
-    !WARNS_OF_SCAMS.test(passage.text) &&
-    !DISOWNS.test(clauseUpTo(passage.text, end)) &&
-    !isRefusal(passage.text.slice(end));
-  const signs = (Object.entries(SIGNS) as [Sign, Cue][])
-    .filter(([, sign]) => letter.find(sign).some(({ passage, end }) => isDemand(passage, end)))
-    .map(([id]) => id);
-  const asksForMoney = letter.find(PAYS).length > 0;
-  if (asksForMoney && !signs.includes('secrecy') && letter.find(SECRECY_ORDER).length) signs.push('secrecy');
-  const usesLookAlike = letter.passages.some((passage) => {
+const DEMANDS = cue(
+  'must|(has|have|is|are) to be|will be sent|your|(is|are) (also |only |now |temporarily |being )*(accepted|acceptable|payable|received|taken|collected)|we (only |also )?(accept|take)',
+  '(^|please |to |and |or )(pay|send|remit|wire|deposit|buy|purchase|transfer|take|use|bring|go|message|text|reply)',
+);
+
+/**
+ * The signs of a scam that the letter shows. A real letter warns of the same things in words that no list can hold, and
+ * must not lose its dates for it: so one passage counts only if it asks for something. If not, it is only a mention.
+ */
+export function scamSignsOf(letter: Letter): { signs: Sign[]; hasMention: boolean } {
+  const hosts = letter.passages.flatMap((passage) => {
     const host = OFFICIAL_LOOKING_HOST.exec(passage.text);
-    return host && isDemand(passage, host.index);
+    return host ? [{ sign: 'look-alike-address' as const, passage, end: host.index }] : [];
   });
-  return usesLookAlike ? [...signs, 'look-alike-address'] : signs;
+  const secrecy = letter.find(PAYS).length ? [['secrecy', SECRECY_ORDER] as const] : [];
+  const mentions = [
+    ...[...(Object.entries(SIGNS) as [Sign, Cue][]), ...secrecy].flatMap(([sign, words]) =>
+      letter.find(words).map((hit) => ({ ...hit, sign, end: words === SECRECY_ORDER ? 0 : hit.end })),
+    ),
+    ...hosts,
+  ].filter(({ passage, end }) => !isWarning(passage, end) && (!passage.isSmallPrint || DEMANDS.test(passage.text)));
+  const isScam =
+    unique(mentions.map(({ passage }) => passage.paragraph)).length > 1 ||
+    mentions.some(({ passage }) => !passage.isProse || DEMANDS.test(passage.text));
+  return { signs: isScam ? unique(mentions.map(({ sign }) => sign)) : [], hasMention: mentions.length > 0 };
 }
 
+const isWarning = ({ text }: Passage, end: number) =>
+  WARNS_OF_SCAMS.test(text) || DISOWNS.test(clauseUpTo(text, end)) || isRefusal(text.slice(end));
 const clauseUpTo = (text: string, end: number) =>
   text
     .slice(0, end)

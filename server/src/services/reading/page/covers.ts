@@ -2,8 +2,8 @@
 import { brightnessAt, distance, type Grey } from '../pixels';
 import { type Curve, lengthOf, pointAlong } from './curves';
 
-/** Paper this bright has lost its print, where the rest of the page is clearly darker. */
-const GLARE = { spot: 249, page: 242 };
+/** Paper this bright has lost its print, where the rest of its line and of the page is clearly darker. */
+const GLARE = { least: 249, overTheRest: 14 };
 /** A finger is darker than these shares of the paper beside it, and of the darkest shadow in which print still shows. */
 const FINGER = { beside: 0.85, shadow: 0.9 };
 /** In line heights: the ends of two lines this close meet the same thing. */
@@ -29,14 +29,21 @@ export function coveredEnds(image: Grey, curves: Curve[]) {
         const [inside = 0, beyond = 0] = [-3, 0.7].map((from) =>
           paperAlong(image, curve, end + way * from, end + way * (from + 1.5)),
         );
-        return { ...pointAlong(curve, end * curve.height), height: curve.height, inside, beyond };
+        return {
+          ...pointAlong(curve, end * curve.height),
+          height: curve.height,
+          inside,
+          beyond,
+          far: paperAlong(image, curve, end - 9 * way, end - 7 * way),
+        };
       }),
     );
   const papers = ends.map(({ inside }) => inside).sort((a, b) => a - b);
   const [shadow = 0, usual = 255] = [papers[2], papers[papers.length >> 1]];
   const covered = ends.filter(
-    ({ inside, beyond }) =>
-      beyond < Math.min(FINGER.beside * inside, FINGER.shadow * shadow) || (usual < GLARE.page && beyond > GLARE.spot),
+    ({ inside, beyond, far }) =>
+      beyond < Math.min(FINGER.beside * inside, FINGER.shadow * shadow) ||
+      beyond > Math.max(GLARE.least, Math.max(far, usual) + GLARE.overTheRest),
   );
   return covered.filter((end) =>
     covered.some((other) => other !== end && distance(end, other) < TOGETHER * end.height),

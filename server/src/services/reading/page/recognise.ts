@@ -46,8 +46,12 @@ export async function recognise({ recognise: model, characters }: Models, image:
     }
     previous = best;
   }
-  return found;
+  return found.filter((_, i) => !isStraySpace(found, i));
 }
+
+/** The model marks a thin l late, after a faint sign of a space. No word is a lone l. */
+const isStraySpace = (characters: Character[], i: number) =>
+  i > 0 && characters[i]?.text === ' ' && /^[a-z] l(?![\w'/-])/.test(textOf(characters.slice(i - 1, i + 3)));
 
 export const textOf = (characters: Character[]) => characters.map(({ text }) => text).join('');
 
