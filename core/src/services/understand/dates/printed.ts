@@ -12,7 +12,7 @@ import { leadOf, roleOf, type Setting } from './roles';
 import { type Placed, settleRoles } from './settle';
 import { timeFor } from './times';
 import type { Verify } from './verify';
-import { EVENTS, PURPOSES } from './wording';
+import { EVENTS, PURPOSES, VISIT_MADE } from './wording';
 
 export type FoundDate = Omit<DateFact, 'id'>;
 
@@ -101,7 +101,12 @@ async function check({ mention, time }: Placed, role: DateRole, setting: Setting
       return { ...doubted('date-role-unknown'), dates };
     // An appointment or due date in a table cannot lie before the letter's own date: one of the two was misread.
     const isImpossible =
-      role === 'history' && time && !passage.isProse && leadOf(mention) === 'event' && setting.cues.needs === 'event';
+      role === 'history' &&
+      time &&
+      !passage.isProse &&
+      leadOf(mention) === 'event' &&
+      !VISIT_MADE.test(mention.before) &&
+      setting.cues.needs === 'event';
     return isImpossible ? { ...doubted('date-conflict'), dates } : { dates, doubts: [] };
   }
 

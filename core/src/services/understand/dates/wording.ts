@@ -126,7 +126,8 @@ export const REPLACES = cue(
   '(is|been) (moved|rescheduled|rebooked|reset|advanced) (up )?(to|for)$|should (have )?read$',
 );
 export const CALLED_OFF = cue(
-  '(is|be|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
+  '^be (hereby )?(cancell?ed|vacated|removed from the calendar)',
+  '(is|was|been|are|being|stands) (hereby |now |therefore |accordingly |consequently |thus |also |both |all |each )*(cancell?ed|vacated|withdrawn|postponed|descheduled|called off|void|superseded|replaced|stricken|struck|released|rescinded|(taken|removed) (off|from))',
   '(is|was|been) (hereby )?(rescheduled|moved|changed|reset|continued|adjourned|advanced)',
   'no longer',
   'no (hearing|interview) will (be held|take place)|had to be (moved|cancell?ed|postponed)',
