@@ -10,7 +10,7 @@ const CONDITION = cue(
   'should (you|the|we|a)',
   '(failure|failing) to',
   'otherwise',
-  '(argue(s|d)|contends|urges|move(s|d)|asked) that|(department|dhs|government|respondent) (asks|requests|requested) that the',
+  '(argue(s|d)|contends|urge(s|d)|move(s|d)|asked|asking) that|(department|dhs|government|respondent) (asks|requests|requested) that( the| this| these|$)',
   '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
   '(when|once|as soon as) (it|one|they)',
   '^(after|before) (you|your)',
@@ -36,12 +36,15 @@ const UNREAL = cue(
 const EARLIER_LETTER = cue(
   '((issued|sent|mailed|served) (you |to you )?(a|our|the)|(response|responded|reply) to (our|the)|#) notice of$',
 );
-const GRANTS = cue('(granted|approved)$');
+const DECIDES = cue('(granted|approved|denied)$');
 /** In "the motion to pretermit asylum is granted", it is not asylum that is granted. */
 const SIDE_REQUEST = cue(
   '(motion|request) ~ to (continue|extend|change|reschedule|postpone|amend|withdraw|accept|file|reopen|pretermit|waive|expedite)',
-  'extension of time|continuance|fee waiver',
+  '(^|and )your request$',
+  'extension of time|continuance|fee waiver|leave to apply',
 );
+const PAST_RULING = /\b(?:was|were) (?:granted|terminated|dismissed|administratively closed|ordered removed)\b/i;
+const GIVES_ITS_DAY = /^(?: in absentia| to [A-Z]\w+| by [a-z ]{1,30}?)? (?:on|in) (?:[A-Z][a-z]+\.? )?\d/;
 const WORDS_THAT_BIND = 5;
 
 /** Whether the match states something, rather than denying it or saying what could happen. */
@@ -53,7 +56,7 @@ export function isStated({ passage, start, end, between }: Hit): boolean {
     !CONDITION.test(before) &&
     !EARLIER_LETTER.test(before) &&
     !(
-      GRANTS.test(passage.text.slice(start, end)) && SIDE_REQUEST.test(before.split(/;|, and | and the /).at(-1) ?? '')
+      DECIDES.test(passage.text.slice(start, end)) && SIDE_REQUEST.test(before.split(/;|, and | and the /).at(-1) ?? '')
     ) &&
     !CONDITION.test(`- x ${between}`) &&
     !UNREAL.test(`${justBefore} ${between}`.replace(/\bmay +[io\d]{1,2}\b|\bno\.? ?:? ?a?\d/gi, '')) &&
@@ -67,7 +70,7 @@ export const statementsOf = (letter: Letter, statement: Cue) => letter.find(stat
 export const isConditional = (text: string) => CONDITION.test(text);
 
 /** "A motion was granted on 2 February" is the history of a case, not what the judge now rules. */
-export const isEarlierRuling = ({ passage: { text }, start, end }: Hit) =>
-  /\b(?:was|were) (?:granted|terminated|dismissed|administratively closed|ordered removed)$/i.test(
-    text.slice(start, end),
-  ) && /^(?: in absentia)? (?:on|in) (?:[A-Z][a-z]+\.? )?\d/.test(text.slice(end));
+export function isEarlierRuling({ passage: { text }, start, end }: Hit): boolean {
+  const isInThePast = PAST_RULING.test(text.slice(Math.max(0, start - 5), end));
+  return isInThePast && (/^On (?:[A-Z][a-z]+\.? )?\d/.test(text) || GIVES_ITS_DAY.test(text.slice(end)));
+}

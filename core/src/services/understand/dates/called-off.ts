@@ -22,7 +22,7 @@ export function isCalledOff(mention: Mention, letter: Letter): boolean {
   const age = ageOf(mention, letter);
   // A refused request leaves the original date standing.
   if (age) return age === 'former' && !refusesARequest(letter);
-  if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before)) return true;
+  if (wording.STAY_AWAY.test(before) && !/\bif\b/i.test(before) && !/video|webex|phone/i.test(rest)) return true;
   return wording.CALLED_OFF.test(rest.replace(/^[^a-z]*(?:[ap]\.?m\b\.?)?/i, '')) || callsItOff(sequel);
 }
 

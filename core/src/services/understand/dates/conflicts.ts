@@ -8,7 +8,7 @@ import { laterCallOff, refusesARequest } from './called-off';
 import { spotAround } from './gaps';
 import type { Mention } from './mentions';
 import type { FoundDate } from './printed';
-import { CALLS_FOR, CALLS_SOMETHING_OFF, CURRENT, EVENTS } from './wording';
+import { CALLS_FOR, CALLS_IT_OFF, CALLS_SOMETHING_OFF, CURRENT, EVENTS } from './wording';
 
 const ANNOUNCES_ANOTHER = cue(
   '(instead|new (date|appointment|time)|now) ~ (as follows|below)',
@@ -47,6 +47,7 @@ export function conflictsAmong(
   const mayBeCalledOff =
     cues.callsOff ||
     mentions.some(isBesideCallOff) ||
+    (!cancelled && statementsOf(letter, CALLS_IT_OFF).some(({ passage }) => !passage.isSmallPrint)) ||
     (cues.needs !== 'event' &&
       mentions.some((mention) => mention.date === events[0]?.date && laterCallOff(mention, letter)));
   if (

@@ -22,9 +22,9 @@ const OFFICE_HOURS = cue(
 );
 const ANNOUNCES_TIME = cue('(begins?|starts?|time is|report|appear|arrive|be there|come) ~ (at|by)?');
 const TIME_CHANGES = /^.*\b(?:chang|mov|resched)\w*,? from \d[\d: .apm]*? to (?=\d\d?:)/i;
-const RIGHT_BEFORE = /^[\s,]*(?:\w+ (?:time )?)?(?:on)?(?: the)?[\s,]*$/i;
-/** "The 1:30 PM master calendar session on June 1" */
-const SESSION_ON = new RegExp(`${RIGHT_BEFORE.source}|^ (?:[a-z]+ ){1,3}(?:on|of) $`, 'i');
+/** What can stand between a time and its day: "Eastern time on", "master calendar session on". */
+const LEADS_TO_ITS_DAY =
+  /^[\s,]*(?:\w+ (?:time )?)?(?:on)?(?: the)?[\s,]*$|^ (?:[a-z]+ ){0,2}(?:session|docket|group) (?:on|of) $/i;
 /** How many passages from its date a time can stand in a table. */
 const NEARBY = 8;
 
@@ -40,8 +40,7 @@ export function timeFor(mention: Mention, letter: Letter): FoundTime | undefined
   // "At 9:00 AM on June 1": but a time straight after the date before belongs to that one.
   const lead = sliceStrand(passage, start - before.length, start);
   const preceding = findTimes(lead.text).at(-1);
-  if (preceding && (preceding.start > 12 ? SESSION_ON : RIGHT_BEFORE).test(lead.text.slice(preceding.end)))
-    return found(lead, preceding);
+  if (preceding && LEADS_TO_ITS_DAY.test(lead.text.slice(preceding.end))) return found(lead, preceding);
 
   return passage.isProse ? timeInNextSentence(mention, letter) : timeInTable(mention, letter);
 }

@@ -45,6 +45,8 @@ const kindCuesSchema = z.strictObject({
   deadlineFor: z.enum(['respond', 'appeal', 'file']).optional(),
   /** This kind calls a date off, so one that stands must be named as new. */
   callsOff: z.boolean().optional(),
+  /** Taking back an earlier notice or decision is usual on this kind. */
+  undoes: z.boolean().optional(),
   /** A printed period to act within is a deadline on this kind. */
   periods: z.boolean().default(false),
 });

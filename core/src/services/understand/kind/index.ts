@@ -5,9 +5,11 @@ import { KIND_IDS, type KindId } from '../../../utils/kinds';
 import type { Letter } from '../layout/letter';
 import type { Clues } from './clues';
 import { KIND_CUES } from './cues';
-import { isCheckBoxOrder, isOnlyOutcome, isOutcome, onlyOrdersAFiling, ORDER } from './orders';
+import { isCheckBoxOrder, isOnlyOutcome, isOutcome, onlyOrdersAFiling, ORDER, rulesOnAMotion } from './orders';
+import { undoesItsKind } from './reversals';
 import { scamSignsOf } from './scam';
 import { beats, type Score, scoreKinds } from './score';
+import { senderFit } from './sender';
 
 export interface Recognition {
   kind: KindId;
@@ -32,6 +34,8 @@ const IMMIGRATION_WORDS = cue(
 const NOT_GOVERNMENT = cue(
   'we are ~ not (a government agency|affiliated with ~ (uscis|government))',
   '(is|are) not a government (immigration )?agency',
+  // What a party files with an agency bears that agency's name too.
+  '^respectfully submitted|^dear (immigration |adjudicating )?officer$',
 );
 
 const OTHER_SENDER = cue(
@@ -61,12 +65,16 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
 
   const scores = scoreKinds(letter, clues);
   const best = winnerOf(scores);
-  if (!best || best.points < ENOUGH) return unsure(isFromAgency ? 'unknown-notice' : 'not-a-notice');
+  const unknown = clues.sender.offices.includes('court') && rulesOnAMotion(letter) ? ORDER : 'unknown-notice';
+  if (!best || best.points < ENOUGH) return unsure(isFromAgency ? unknown : 'not-a-notice');
   // Anyone can write about a letter; without a letterhead, only a letter's own title and words will do.
   if (!clues.sender.offices.length && best.points < SURE + 1 && !isFromAgency) return unsure('not-a-notice');
   const kind = KIND_IDS.find((id) => id === best.id);
   if (!kind || kind === 'not-a-notice' || kind === 'unknown-notice')
     return unsure(kind ?? KIND_CUES[best.id]?.fallback ?? 'unknown-notice');
+  const cues = KIND_CUES[kind];
+  if (cues && clues.sender.isAtHead && senderFit(clues.sender, cues.senders) === 'other') return unsure(unknown);
+  if (cues && undoesItsKind(letter, cues)) return unsure(kind === ORDER || isOutcome(best) ? ORDER : unknown);
   if (kind === ORDER && onlyOrdersAFiling(scores, letter)) return unsure('court-filing-deadline');
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
     return unsure(ORDER, isCheckBoxOrder(letter) ? 'marks-unreadable' : 'kind-unsure');

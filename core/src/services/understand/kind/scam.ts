@@ -19,6 +19,7 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
   ),
   'asks-password': cue(
     '(send|reply|provide|give|tell|confirm|verify|share|(email|text) (us|me|your|the|back)|write|read|submit|return|supply|forward|call) ~ (passwords?|passcode|login (details|credentials)|(verification|security|one time|two step) code)',
+    '(together|along) with your ~ password',
     '^(uscis|myuscis|account|online account) (account )?password$',
   ),
   secrecy: cue('(keep|remain) ~ (secret|confidential) ~ (lawyers?|attorneys?|family)', 'tell (no one|nobody)'),
@@ -36,7 +37,7 @@ const SIGNS: Partial<Record<Sign, Cue>> = {
 };
 const SECRECY_ORDER = cue('do not (tell|contact|discuss|inform|consult|call) ~ (lawyers?|attorneys?)');
 const WARNS_OF_SCAMS = cue(
-  'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|crooks|criminals|thieves|cheating you|pose as|is (a )?fraud',
+  'scam(s|mers?)?|impost(o|e)rs?|beware|fraudsters?|con artists?|victims|crooks|criminals|thieves|cheating you|pose as|is (a )?fraud',
   '^(anyone|if (anyone|someone))',
   'report (it|them)|hang up|(be|is) (suspicious|wary)|pretend(s|ing)?|posing',
   '(callers?|an agent|anyone|anybody|someone|somebody|people|persons?|messages?|calls?|e mails?) (who|that|asking|demanding|claiming)',
