@@ -42,7 +42,10 @@ test('Acceptance check 9: a Plus user’s notice and its images appear on anothe
   const { username } = await signUp(page);
   await button(page, account.plus.test).click();
   await expect(page.getByTestId('has-plus')).toBeVisible();
-  await page.goto('/settings');
+  // A reload straight after the explanation can come before its save. The letter is then explained again.
+  await page.goto('/');
+  await expect(shown(page, TITLE)).toBeVisible();
+  await button(page, words.home.settings).click();
   await expect(shown(page, account.sync.done)).toBeVisible();
 
   const web = await newDevice();
