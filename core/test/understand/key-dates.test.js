@@ -234,3 +234,10 @@ test('a decision with no date is doubted when glare or a finger cuts off its lin
   const covered = [60, 80].map((y) => ({ x: 200, y, width: 0, height: 16 }));
   expect([doubts(await read(page)), doubts(await read({ ...page, covered }))]).toEqual([[], ['page-covered']]);
 });
+
+test('the only hearing on a notice is not shown as cancelled while the one that holds is missing', async () => {
+  const facts = await read(
+    'IMMIGRATION COURT\nNOTICE OF MASTER HEARING\n\nThe hearing previously set for March 8, 2027 at 9:00 AM has a new judge.',
+  );
+  expect([facts.dates.map(({ role }) => role), doubts(facts)]).toEqual([['unknown'], ['date-missing']]);
+});

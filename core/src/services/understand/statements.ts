@@ -10,6 +10,7 @@ const CONDITION = cue(
   'should (you|the|we|a)',
   '(failure|failing) to',
   'otherwise',
+  '(asks|seeks|requests|applied) to be|an order that',
   '(argue(s|d)|contends|urge(s|d)|move(s|d)|asked|asking) that|(department|dhs|government|respondent) (asks|requests|requested) that( the| this| these|$)',
   '^(when|once|until) (you|your|we|the|a|an|this|it|uscis)',
   '(when|once|as soon as) (it|one|they)',

@@ -15,7 +15,7 @@ const ANNOUNCES_ANOTHER = cue(
   '(following|below) ~ instead',
 );
 const SETS_SEVERAL = cue(
-  '(both|two|two separate) (appointments|hearings|visits)',
+  '(two|two separate) (appointments|hearings|visits)|both (appointments|hearings|visits) are (mandatory|required)',
   '(attend|keep|appear at|appear for|come to) both',
   '(for|at|to) each appointment',
 );
@@ -47,7 +47,8 @@ export function conflictsAmong(
   const mayBeCalledOff =
     cues.callsOff ||
     mentions.some(isBesideCallOff) ||
-    (!cancelled && statementsOf(letter, CALLS_IT_OFF).some(({ passage }) => !passage.isSmallPrint)) ||
+    (!cancelled &&
+      letter.find(CALLS_IT_OFF).some(({ passage }) => !passage.isSmallPrint && !isConditional(passage.text))) ||
     (cues.needs !== 'event' &&
       mentions.some((mention) => mention.date === events[0]?.date && laterCallOff(mention, letter)));
   if (

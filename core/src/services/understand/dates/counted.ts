@@ -1,8 +1,9 @@
 import { type Day, daysBetween } from '../../../utils/calendar';
+import { cue } from '../../../utils/cue';
 import type { Facts } from '../../../utils/facts';
 import { minBy, uniqueBy } from '../../../utils/lists';
 import { spotOf } from '../layout/strand';
-import { SERVED } from './letter-date';
+import { NAMES_ANOTHER_DATE, SERVED } from './letter-date';
 import type { Mention } from './mentions';
 import { countFrom, findPeriods } from './parse-period';
 import type { ActionPeriod } from './periods';
@@ -21,6 +22,7 @@ interface Starts {
 /** Mailing days, weekends and holidays put a printed due date at most this far from the plain count. */
 const SLACK_DAYS = 17;
 const WEEKEND_DAYS = 3;
+const OF_THE_DECISION = cue('(of|on) the (attached |enclosed )?(decision|order)');
 
 export interface Counted extends Findings {
   periods: Facts['periods'];
@@ -131,9 +133,16 @@ async function startOf(
   if (period.anchor === 'event') return dates.find(({ role }) => role === 'hearing' || role === 'appointment')?.date;
   const following = mentions.find(({ passage, start }) => passage === period.passage && start >= period.end);
   const served = mentions.find(
-    ({ labels, date = '', passage }) =>
-      !passage.isProse && SERVED.test(labels[0] ?? '') && date >= (letterDate?.date ?? ''),
+    ({ labels, date = '' }) => SERVED.test(labels[0] ?? '') && date >= (letterDate?.date ?? ''),
   );
-  const start = period.anchor === 'printed' ? following : (period.anchor === 'service' && served) || letterDate;
+  // A cover letter can be written after the decision that it sends, whose own date then starts the period.
+  const decided = mentions.find(({ passage, before, labels, date }) => {
+    const daysEarlier = date && letterDate?.date ? daysBetween(date, letterDate.date) : 0;
+    const isDateline = !passage.isProse && /^(?:date\W*)?$/i.test(before) && !NAMES_ANOTHER_DATE.test(labels.join(' '));
+    return daysEarlier > 0 && daysEarlier <= period.amount && passage.index > period.passage.index && isDateline;
+  });
+  const ofAnchor = { letter: OF_THE_DECISION.test(period.passage.text) ? decided : undefined, service: served };
+  const start =
+    period.anchor === 'printed' || period.anchor === 'other' ? following : (ofAnchor[period.anchor] ?? letterDate);
   return start?.date && (await verify(start.strand, start.date, datesIn)) ? start.date : undefined;
 }

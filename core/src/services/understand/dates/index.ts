@@ -6,6 +6,7 @@ import { uniqueBy } from '../../../utils/lists';
 import { KIND_CUES, type KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
 import { spotOf } from '../layout/strand';
+import { statementsOf } from '../statements';
 import { asQuoted, countedDates } from './counted';
 import { letterDateOf } from './letter-date';
 import { mentionsOf } from './mentions';
@@ -14,7 +15,7 @@ import { oddities } from './oddities';
 import { type FoundDate, printedDates } from './printed';
 import { timeLimitsOf } from './time-limits';
 import type { Verify } from './verify';
-import { TO_BE_SET } from './wording';
+import { GOVERNMENT_LOST, TO_BE_SET } from './wording';
 
 type DateFacts = Pick<Facts, 'dates' | 'periods' | 'dateToBeSet' | 'doubts'>;
 
@@ -49,7 +50,7 @@ export async function datesOf(
   const dates = withoutRepeats(printed.dates.map((date) => asHolderSeesIt(date, kind, printed.dates)));
 
   // The same paragraph about appeals is printed on decisions that the holder won.
-  const hasWon = outcome === 'sustained' || outcome === 'remanded';
+  const hasWon = outcome === 'sustained' || outcome === 'remanded' || statementsOf(letter, GOVERNMENT_LOST).length > 0;
   const { toCount = [], toQuote = [], unplaced = [] } = hasWon ? {} : timeLimitsOf(letter, kind, cues);
   const counted = await countedDates(
     toCount,
@@ -67,8 +68,11 @@ export async function datesOf(
     doubts.push({ reason: 'period-uncounted', spot: spotOf(unplaced[0].passage) });
   if (!doubts.length) doubts.push(...doubtsAbout(all, letter, mentions, dateToBeSet || hasWon ? NO_CUES : cues));
   if (!doubts.length) doubts.push(...oddities(all, { letter, mentions, cues, letterDate: letterDate?.date, today }));
+  // Where the day that holds was not found, the one that seems cancelled may be it.
+  const mayStillHold = ({ role }: FoundDate) =>
+    role === 'cancelled' && doubts.some(({ reason }) => reason === 'date-missing');
   return {
-    dates: all.map((date, i) => ({ id: `date-${i + 1}`, ...date })),
+    dates: all.map((date, i) => ({ id: `date-${i + 1}`, ...date, role: mayStillHold(date) ? 'unknown' : date.role })),
     periods: [...counted.periods, ...toQuote.map(asQuoted)],
     dateToBeSet: dateToBeSet || undefined,
     doubts,

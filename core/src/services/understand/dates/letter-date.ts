@@ -75,7 +75,7 @@ export function letterDateOf(letter: Letter, mentions: Mention[], today: Day): M
 }
 
 const BIRTH = cue('birth|born|dob');
-const NAMES_ANOTHER_DATE = cue(
+export const NAMES_ANOTHER_DATE = cue(
   'birth|born|dob|received|receipt date|priority|filed|filing|entry|arrival|admission|admit|valid|expir(es|y|ation)|due|deadline',
   '(hearing|interview|appointment|approval|report|ceremony|visa|passport) (date|issued)',
   'date (and|of) (time|hearing|interview|appointment)',

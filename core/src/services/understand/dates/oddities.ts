@@ -1,3 +1,4 @@
+import { daysBetween } from '../../../utils/calendar';
 import { cue } from '../../../utils/cue';
 import type { Doubt } from '../../../utils/facts';
 import { isConditional } from '../statements';
@@ -13,6 +14,9 @@ const DEMANDS = cue(
   'must|shall|(is|are|remains?|still|response|payment) due|^(due|deadline)|deadline is|required|need to|no later than|on or before|please',
 );
 
+const REPORTS = cue('(states|stated|said|provided) that');
+const LONGEST_APPEAL_DAYS = 100;
+const LIFTS_A_DEADLINE = cue('(vacating|lifting) ~ deadlines?');
 const MORE_TIME = cue('(motion|request) (for|to) (an )?(extension|extend|more time)');
 
 export function oddities(
@@ -34,8 +38,21 @@ export function oddities(
     ...(cues.periods || cues.needs
       ? []
       : deadlines.filter(
-          (date) => !date.sum && !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words)),
+          (date) =>
+            !date.sum &&
+            !wordsOf(date).some((words) => DEMANDS.test(words) && !isConditional(words) && !REPORTS.test(words)),
         )),
+    // USCIS calls people in by a letter of its own, and a record of entry has one end.
+    ...(!cues.event && cues.senders.includes('uscis') ? dates.filter(({ role }) => role === 'biometrics') : []),
+    ...(cues.needs === 'expiry' ? dates.filter(({ role }) => role === 'expiry').slice(1) : []),
+    // An order of removal that gives a day to leave by may be one of voluntary departure.
+    ...(cues.needs === 'appeal' ? deadlines.filter(({ purpose }) => purpose === 'depart') : []),
+    // No time to appeal is this long.
+    ...deadlines.filter(
+      ({ purpose, date, sum }) =>
+        purpose === 'appeal' && !sum && daysBetween(letterDate ?? today, date) > LONGEST_APPEAL_DAYS,
+    ),
+    ...(letter.find(LIFTS_A_DEADLINE).some(({ passage }) => !passage.isProse) ? deadlines : []),
     // Only a court sets one day after another to answer by. Elsewhere, one of the two has been replaced.
     ...(cues.periods && (!cues.senders.includes('court') || isAboutMoreTime)
       ? deadlines

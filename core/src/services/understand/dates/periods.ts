@@ -27,6 +27,11 @@ const ANCHORS = {
   ),
   service: cue('service|served|mailing|mailed|receipt|receiv(e|ing)'),
 };
+/** Counting these from the letter's own date would give a day that is too late. */
+const ANOTHER_START = cue(
+  '(original|earlier|prior|previous|first|that) (notice|letter|request|order|decision)',
+  'pronounced|date you (send|sign|file|submit)',
+);
 const RUNS_FROM =
   /^[\s,)]*(?:\([^)]*\)[\s,]*)?(?:[\w\s,]{0,40}? if [\w\s]{0,40}?mail\w*[\s,)]*)?(?:counted |counting |calculated |measured |reckoned |starting |running |(?:and|which|that) (?:runs? )?)?(?:of|from|after|follow(?:ing)?)\b/i;
 const RUNS_BACK =
@@ -132,6 +137,7 @@ function anchorOf(after: string): ActionPeriod['anchor'] {
   if (!link) return /^[\s,)]*(?:before|prior to)\b/i.test(after) ? 'other' : 'service';
   const start = after.slice(link[0].length, link[0].length + 60).split(/[,;(]| to (?!you)| in which | or /)[0] ?? '';
   if (/^\s*(?:[A-Z][a-z]+\.? \d|\d)/.test(start)) return 'printed';
+  if (ANOTHER_START.test(start)) return 'other';
   if (ANCHORS.service.test(start)) return 'service';
   return ANCHORS.letter.test(start) || /\bdate (?:at the top|above|shown|printed|on)/i.test(start) ? 'letter' : 'other';
 }

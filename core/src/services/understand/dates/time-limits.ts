@@ -9,6 +9,7 @@ import { type ActionPeriod, periodsOf } from './periods';
 const GRANTS_TIME_TO_LEAVE: KindId[] = ['court-voluntary-departure', 'bia-decision'];
 /** An order made in absence can be enforced at once: a date months away would reassure falsely. */
 const QUOTES_PERIODS: KindId[] = ['court-absentia-order'];
+const UNLESS_YOU = cue('unless you');
 const YOU_MUST = cue('(you|respondent|applicant) (must|shall|(are|is) required to)');
 
 /** Their reasoning quotes the rules on time limits, so only what is said to the holder or of this decision counts. */
@@ -40,6 +41,10 @@ export function timeLimitsOf(letter: Letter, kind: KindId, cues: KindCues) {
     toCount: periods.filter(isCounted),
     toQuote: periods.filter((period) => !isCounted(period) && isWorthQuoting(period)),
     /** Duties that run from a day which the letter does not give us. */
-    unplaced: periods.filter((period) => isDemanded(period) && period.anchor === 'other' && period.unit === 'days'),
+    unplaced: periods.filter(
+      (period) =>
+        period.anchor === 'other' &&
+        (period.unit === 'days' ? isDemanded(period) : UNLESS_YOU.test(period.passage.text)),
+    ),
   };
 }

@@ -2,6 +2,7 @@ import { type Cue, cue } from '../../../utils/cue';
 import type { Facts } from '../../../utils/facts';
 import type { KindId } from '../../../utils/kinds';
 import { unique } from '../../../utils/lists';
+import { GOVERNMENT_APPEALED } from '../dates/wording';
 import type { Letter } from '../layout/letter';
 import { statementsOf } from '../statements';
 
@@ -32,16 +33,12 @@ const OUTCOMES: Partial<Record<KindId, Outcomes>> = {
   },
 };
 const ORDER = cue('^(further )?orders?', 'it is (hereby |therefore )?ordered');
-const GOVERNMENT_APPEAL = cue(
-  '(dhs|government|security) s? (appeal|motion)',
-  '(dhs|security) ~ (appeals|has appealed)',
-);
 
 /** The result, only where the letter's final order gives exactly one. Its history tells of other results. */
 export function outcomeOf(letter: Letter, kind: KindId): Outcome | undefined {
   const outcomes = OUTCOMES[kind] ?? {};
   // When the government appealed, "dismissed" is the holder's win: the word alone would mislead.
-  if (outcomes === APPEAL && letter.find(GOVERNMENT_APPEAL).length) return undefined;
+  if (outcomes === APPEAL && letter.find(GOVERNMENT_APPEALED).length) return undefined;
   const orders = letter.find(ORDER).filter(({ passage, start, end }) => !/[a-z]/.test(passage.text.slice(start, end)));
   const from = (orders.findLast(({ passage }) => !/^further/i.test(passage.text)) ?? orders[0])?.passage.index ?? 0;
   const stated = unique(

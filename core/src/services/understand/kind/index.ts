@@ -84,7 +84,12 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   const lead = best.points - (rival?.points ?? 0);
   const needed = clues.sender.isOnLetterhead ? SURE : SURE + 4;
   // A kind that also prints the winner's wording is named too, so points cannot tell the two apart.
-  const isContested = scores.some((score) => score.titled > 0 && score.points > ENOUGH && beats(score, best));
+  const isContested =
+    scores.some((score) => score.titled > 0 && score.points > ENOUGH && beats(score, best)) ||
+    // With no title, two things that are stated alike are two pieces of news.
+    (best.points < SURE + 1 &&
+      !best.titled &&
+      scores.some((score) => score !== best && score.isStated && score.points > best.points - 1));
   if (isContested || scam.hasMention || !best.isNamed || best.points < needed || lead < SURE_LEAD) return unsure(kind);
   return { kind, confidence: Math.min(0.99, 0.7 + Math.min(lead, best.points - ENOUGH) / 25), scamSigns };
 }

@@ -5,7 +5,7 @@ export const FORMER = cue(
   'previously|originally|formerly|^(as )?(previous|original|earlier|former|prior|old)|earlier (set|scheduled)',
   '(previous|original|earlier|former|prior|old) (due |filing |response |master |individual |biometrics? |asylum )?(date|deadline|day|time|hearing|appointment|interview|ceremony|check in|setting|schedule)',
   '(our (previous|original|earlier|prior)|(the|an) (previous|earlier|prior)) (notice|letter|order)',
-  '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|due)',
+  '(was|were|had been|had) (previously |originally )?(scheduled|set|booked|asked|told|instructed|due)',
   '^(from|was)$|not on$|^no (hearing|interview) on$|to cancel (the|your)|(presently|currently) due$|you asked to (change|move|reschedule)|had planned|(release|excuse) you from',
   'had been (ordered|directed|instructed|notified)',
   '(unable to|cannot|can no longer) (hold|conduct|keep)|(takes the|in) place of',
@@ -22,7 +22,7 @@ export const ONCE_SET_FOR = cue(
 );
 export const CURRENT = cue(
   'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place|revised|amended|replacement|next|(moved|changed|rescheduled|rebooked|reset|continued|adjourned|postponed|advanced) ~ (to|for|until)',
-  '^to$|should (have )?read|takes its place|(moved|brought) (up|forward) to|will be (interviewed|seen|heard)',
+  '^to$|should (have )?read|takes its place|(moved|brought) (up|forward) to|will (be (interviewed|seen|heard)|see you)',
 );
 export const REPLACES = cue(
   'new|now|instead( on)?$|^instead (please|you|we|the|your)|in its place',
@@ -57,12 +57,12 @@ export const CALLS_OFF_BELOW = cue(
 /** An old date that still holds. */
 export const KEPT_BEFORE = cue(
   '(appear|attend|report|proceeds?|forward|held|place|due) ~ as (previously|originally)',
-  '(remains?|still|stays) (set|scheduled|due|on)',
+  '(remains?|still|stays) (set|scheduled|due|on|obliged|required)|must still',
 );
 export const KEPT_AFTER = cue(
   '(remains?|stays) (in (full )?(effect|force|place)|unchanged|the same|as|on|set|scheduled)',
   '(is|are) (unchanged|still (set|scheduled|on|in effect))',
-  '(is|has) not (been )?(cancell?ed|changed|moved|vacated|affected|extended)',
+  '(is|has) not (been )?(cancell?ed|changed|moved|vacated|affected|extended)|is neither (cancell?ed|vacated|continued)',
   'will (proceed|go forward)',
   'stands$',
 );
@@ -92,7 +92,7 @@ const NOT_TO_COME = '(do|does|should|need) not (need to |have to )?(appear|come|
 export const STAY_AWAY = cue(NOT_TO_COME, 'excused from');
 export const STAY_AWAY_THAT_DAY = cue(`${NOT_TO_COME} ~ that (day|date)`);
 export const CALLS_IT_OFF = cue(
-  '^(please )?do not (appear|come|report)( to (the|this|our) office)?$',
+  '^(please )?do not (appear|come|report)( to (the|this|our) office)?$|^you ~ should not (attend|appear)$',
   '(the|your|this) (appointment|interview|ceremony|hearing) (is|has been) (hereby |therefore )?(cancell?ed|vacated)',
 );
 export const TO_BE_SET = cue('to be (set|determined|scheduled|announced|calendared|assigned)', 'tbd|tba');

@@ -19,6 +19,10 @@ export const OPPOSING_PARTY = cue('opposing party|appellee');
 export const APPEALING_PARTY = cue('appealing party|appellant');
 export const GOVERNMENT_APPEALED = cue(
   '(appeal|appealed) (was )?(filed )?by (the )?(dhs|department|government)',
-  '(dhs|government|security) (s|has|filed an) appeal(ed)?',
+  '(dhs|government|department|security) (s |has |filed an )?(appeal(s|ed)?|challenges)|appeal of (the )?(dhs|department|government)',
+  '(dhs|government|department) s motion ~ (is|will be)',
   '(filed by|appealing party) (the )?dhs',
+);
+export const GOVERNMENT_LOST = cue(
+  '^order the ((dhs|department|government)( s)? appeal|appeal of (the )?(dhs|department)) is dismissed$',
 );

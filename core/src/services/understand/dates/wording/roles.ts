@@ -72,6 +72,7 @@ export const NO_DUTY = cue(
   'if ~ ((heard?|received?) (nothing|no)|(has|does) not (arrived?|come))',
   '(we|uscis|you) (should|expect to) (receive|hear|get|mail|decide)',
   '(we|uscis) ~ (estimate|anticipate)|(intended|planned|proposed) (departure|travel|trip)',
+  '^(fee )?receipt (is )?valid',
   '(code|link) ~ (expires?|valid|lapses|works?|working|used)',
   'release date|(projected|estimated) release',
   'we received your ~ (ahead of|before|within) (its|the) (due date|deadline)',
@@ -111,6 +112,6 @@ export const PURPOSES = {
   depart: cue('depart|departure|leave'),
   file: cue('file|filed|filing|briefs?|pleadings|applications?|exhibits|witness list'),
   respond: cue(
-    'respond|response|reply|answer|evidence|submit|resubmit|send|provide|rebuttal|contact|contest|argument|explanation',
+    'respond|response|reply|answer|evidence|submit|resubmit|send|provide|rebuttal|contact|contest|argument|explanation|unless you apply',
   ),
 };
