@@ -28,13 +28,13 @@ async function textPdf() {
 }
 
 test.each([
-  ['a photo', 'image/jpeg', 'hasAccessCode=true', () => sample('account-access.jpg')],
-  ['a PDF of which the app says nothing', 'application/pdf', '', textPdf],
-])('%s with an access code is stored only blacked out', async (_, type, query, make) => {
+  ['a photo', 'image/jpeg', 'hasAccessCode=true', () => sample('account-access.jpg'), 'PHM6E-MF88-6ECY'],
+  ['a PDF of which the app says nothing', 'application/pdf', '', textPdf, '7K4M9-XQ2PL'],
+])('%s with an access code is stored only blacked out', async (_, type, query, make, code) => {
   const original = await make();
   const pages = await read(original);
   expect(secretSpots(pages)).not.toEqual([]);
-  const [code = ''] = /\b(?=[A-Z-]*\d)[A-Z\d-]{6,}/.exec(textOf(pages).split(/access code:/i)[1] ?? '') ?? [];
+  expect(textOf(pages)).toContain(code);
 
   await user.putPage('a', 1, original, { type, query });
   const { body, headers } = await user.getPage('a', 1);

@@ -54,7 +54,7 @@ const LONGEST_SENTENCE = /[^]{1,1000}/g;
 /** A small letter after a full stop, except those whose capital looks the same in a photo. */
 const GOES_ON = /^[a-z]|^ (?:[abd-kmnqrty]|within|which|or |until)/;
 /** Capitals are taken to be wide, so those of a typewriter seem smaller than they are. */
-const smallPrintLimit = (text: string) => (/[a-z]{3}/.test(text) ? 0.88 : 0.68);
+const smallPrintLimit = (text: string) => 0.88 - (0.24 * text.replace(/[^A-Z]/g, '').length) / text.length;
 
 export function layOut(pages: Page[]): Letter {
   const passages: Passage[] = [];

@@ -10,8 +10,10 @@ interface Stretch {
   to: number;
 }
 
-const QUICK = { rows: 32, stretch: 0.85 };
-const SURE = 0.75;
+const QUICK = { rows: 32, stretch: 0.93 };
+const SURE = 0.85;
+/** A line of fewer pixels, as in a messenger's copy, has no detail to spare. */
+const FEWEST_ROWS = 24;
 const WIDEST_STRETCH = 1.4;
 
 // These are in line heights.
@@ -22,12 +24,12 @@ const SHORT = 4;
 /** Between letters whose centres are this far apart, two readings agree on what lies to each side. */
 const CLEAR_GAP = 0.5;
 /** Characters that stand closer than this are stretched for the second reading, or some would be lost. */
-const ROOMY_PITCH = 0.42;
+const ROOMY_PITCH = 0.36;
 
 export async function readLine(models: Models, image: Grey, curve: Curve): Promise<Character[]> {
   const { height } = curve;
   const whole = { from: -MARGIN * height, to: lengthOf(curve) + MARGIN * height };
-  if (lengthOf(curve) < SHORT * height) return recognise(models, image, { curve, ...whole });
+  if (height < FEWEST_ROWS || lengthOf(curve) < SHORT * height) return recognise(models, image, { curve, ...whole });
 
   let characters = await recognise(models, image, { curve, ...whole, ...QUICK });
   const pitch = lengthOf(curve) / height / characters.length;

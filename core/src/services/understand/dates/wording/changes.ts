@@ -89,7 +89,7 @@ export const POINTS_BACK = cue(
   '^(because|due to) ~ (that|this) (date|hearing|appointment|interview)',
 );
 const NOT_TO_COME = '(do|does|should|need) not (need to |have to )?(appear|come|go|report|attend|return)';
-export const STAY_AWAY = cue(NOT_TO_COME, 'excused from');
+export const STAY_AWAY = cue(NOT_TO_COME, 'excused from|no appearance is (required|necessary|needed)');
 export const STAY_AWAY_THAT_DAY = cue(`${NOT_TO_COME} ~ that (day|date)`);
 export const CALLS_IT_OFF = cue(
   '^(please )?do not (appear|come|report)( to (the|this|our) office)?$|^you ~ should not (attend|appear)$',
