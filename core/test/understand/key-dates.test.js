@@ -222,6 +222,10 @@ describe('a stray space in a photo', () => {
     expect(keyDates(await ordered('March 15, 2027 at 1 2:30 PM'))).not.toContain('appointment 2027-03-15 14:30');
   });
 
+  test('is not shown inside the name of a month', async () => {
+    expect((await ordered('Tues day, Jun e 01, 2027 at 8:30 AM')).dates.at(-1).printed).toBe('Tuesday, June 01, 2027');
+  });
+
   test('is harmless in an ordinal', async () => {
     expect(keyDates(await ordered('the 1 2th day of January, 2027 at 8:30 AM'))).toEqual([
       'appointment 2027-01-12 08:30',

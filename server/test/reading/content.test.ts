@@ -23,18 +23,18 @@ it('is not confident about a blurred photo', async () => {
 });
 
 it.each([
-  ['a finger', '#8a6a55', true],
-  ['glare', 'white', true],
-  ['a shadow, through which the print shows', '#0006', false],
-])('tells whether lines break off at %s', async (_, colour, isCovered) => {
+  ['a finger', '#8a6a55', 1, true],
+  ['glare', 'white', 25, true],
+  ['a shadow, through which the print shows', '#0006', 1, false],
+])('tells whether lines break off at %s', async (_, colour, softness, isCovered) => {
   const paper = await sharp(await pictureOf(await pdfOf()))
     .linear(0.85)
     .toColourspace('srgb')
     .toBuffer();
-  const patch = `<svg width="1224" height="1584"><rect x="520" y="150" width="500" height="260" rx="60" fill="${colour}"/></svg>`;
+  const patch = `<svg width="1224" height="1584"><rect x="480" y="100" width="540" height="360" rx="60" fill="${colour}"/></svg>`;
   const page = await firstPage(
     await sharp(paper)
-      .composite([{ input: Buffer.from(patch) }])
+      .composite([{ input: await sharp(Buffer.from(patch)).blur(softness).png().toBuffer() }])
       .toBuffer(),
   );
   expect(page.covered.length >= 3).toBe(isCovered);

@@ -8,6 +8,7 @@ import { Crop } from './Crop';
 
 const CURED_BY_NEW_PAGES: Doubt['reason'][] = [
   'page-blurry',
+  'page-covered',
   'page-blank',
   'page-missing',
   'several-letters',

@@ -92,6 +92,10 @@ export function findDates(text: string): PrintedDate[] {
   return found.sort((a, b) => a.start - b.start);
 }
 
+const NAME = new RegExp(`\\b(?:${[...MONTHS, ...WEEKDAYS].map(namePattern).join('|')})\\b`, 'gi');
+/** A date as the letter prints it, without a space that was misread into the name of its month or weekday. */
+export const asPrinted = (date: string) => date.replace(NAME, (name) => name.replaceAll(' ', ''));
+
 function dayOf({ year, month, name, day }: Record<string, string | undefined>): Day | undefined {
   if (!year || !day) return undefined;
   const printedYear = numberOf(year);

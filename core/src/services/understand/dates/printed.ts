@@ -6,7 +6,7 @@ import { neighbours, rowOf } from '../layout/neighbours';
 import { joinStrands, spotOf } from '../layout/strand';
 import { spotAround } from './gaps';
 import type { Mention } from './mentions';
-import { findDates } from './parse-date';
+import { asPrinted, findDates } from './parse-date';
 import { findTimes, militaryTimeAt } from './parse-time';
 import { leadOf, roleOf, type Setting } from './roles';
 import { type Placed, settleRoles } from './settle';
@@ -90,7 +90,7 @@ async function check({ mention, time }: Placed, role: DateRole, setting: Setting
   const furthest = FURTHEST_DAYS[role];
   if (!date) return furthest ? doubted('date-unreadable') : { dates: [], doubts: [] };
 
-  const fact: FoundDate = { role, date, printed: strand.text, spot };
+  const fact: FoundDate = { role, date, printed: asPrinted(strand.text), spot };
   if (!furthest) {
     const dates = [role === 'cancelled' ? { ...fact, time: time?.time } : fact];
     if (
