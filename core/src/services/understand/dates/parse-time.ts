@@ -8,7 +8,7 @@ export interface PrintedTime {
   zone?: string;
 }
 
-const HOUR = `(?<![0-9$/]|[0-9]:)(?<hour>[0-9] ?[0-9]|[0-9][Oo]?|(?<![a-z])[OIl]${DIGIT}?)`;
+const HOUR = `(?<![0-9$/]|[0-9]:)(?<hour>[0-9] ?[0-9]|[01][Il]|[0-9][Oo]?|(?<![a-z])[OIl]${DIGIT}?)`;
 const HALF = '(?<half>[ap]) ?\\.? ?m(?:\\.|(?![a-z])|(?=[ecmp][sd]?t\\b|at\\b))';
 const CLOCKS = [
   `${HOUR} ?[:.;] ?(?<minute>${DIGIT} ?${DIGIT})(?::\\d\\d)? ?${HALF}`,

@@ -42,6 +42,9 @@ const OTHER_SENDER = cue(
   'county|state of|city of|bank|credit union|school|university|college|hospital|clinic|insurance|law (offices?|firm|group)|social security|motor vehicles|human (services|resources)',
 );
 
+/** A form prints both types, and a clerk rings one or strikes the other, which we cannot see. */
+const UNMARKED_HEARING_TYPES = cue('for (a|an) (master (calendar )?(or )?individual|individual (or )?master)');
+
 /** What is left of a USCIS notice when the photo cuts off its letterhead. */
 const NOTICE_LABELS = [cue('^receipt number'), cue('^notice date')];
 
@@ -79,6 +82,8 @@ export function recognise(letter: Letter, clues: Clues): Recognition {
   if (kind === ORDER || (isOutcome(best) && !isOnlyOutcome(best, scores, letter))) {
     return unsure(ORDER, isCheckBoxOrder(letter) ? 'marks-unreadable' : 'kind-unsure');
   }
+
+  if (cues?.extends === 'court-hearing' && letter.find(UNMARKED_HEARING_TYPES).length) return unsure(kind);
 
   const rival = scores.find((score) => score !== best && !givesWay(score, best));
   const lead = best.points - (rival?.points ?? 0);
