@@ -22,6 +22,7 @@ interface Starts {
 /** Mailing days, weekends and holidays put a printed due date at most this far from the plain count. */
 const SLACK_DAYS = 17;
 const WEEKEND_DAYS = 3;
+const OF_SERVICE = cue('(of|from|after|following|follow) ~ (service|served|mailing|mailed|receipt|receiv(e|ing))');
 const OF_THE_DECISION = cue('(of|on) the (attached |enclosed )?(decision|order)');
 
 export interface Counted extends Findings {
@@ -141,8 +142,8 @@ async function startOf(
     const isDateline = !passage.isProse && /^(?:date\W*)?$/i.test(before) && !NAMES_ANOTHER_DATE.test(labels.join(' '));
     return daysEarlier > 0 && daysEarlier <= period.amount && passage.index > period.passage.index && isDateline;
   });
-  const ofAnchor = { letter: OF_THE_DECISION.test(period.passage.text) ? decided : undefined, service: served };
-  const start =
-    period.anchor === 'printed' || period.anchor === 'other' ? following : (ofAnchor[period.anchor] ?? letterDate);
+  // A period that names no start runs from the letter's own date, which is never the later one.
+  const [words, named] = period.anchor === 'service' ? [OF_SERVICE, served] : [OF_THE_DECISION, decided];
+  const start = period.anchor === 'printed' ? following : (words.test(period.passage.text) && named) || letterDate;
   return start?.date && (await verify(start.strand, start.date, datesIn)) ? start.date : undefined;
 }

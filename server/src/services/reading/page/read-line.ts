@@ -1,4 +1,4 @@
-// Plain words read as well from a smaller strip, in half the time. Digits have no spelling to hold them together
+// Plain words read as well from a smaller, quicker strip. Digits have no spelling to hold them together
 // ("2027" can come out as "207"), so they are read again at full size, and so is every doubtful word.
 import type { Models } from '../model/sessions';
 import type { Grey } from '../pixels';
