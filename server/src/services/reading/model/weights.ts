@@ -53,10 +53,11 @@ export async function loadWeights(folder?: string): Promise<Weights> {
   );
   const kept = classes.flatMap((character, i) => (i === 0 || ON_US_LETTERS.test(character) ? i : []));
   const slimmed = slimRecogniser(recogniser, kept);
+  const isPackaged = !folder || checksumOf(recogniser) === FILES.recogniser[1];
   return {
     detector: slim(detector).encode(),
     // The ranges that bytes must cover are known for the packaged weights only.
-    recogniser: (checksumOf(recogniser) === FILES.recogniser[1] ? quantise(slimmed) : slimmed).encode(),
+    recogniser: (isPackaged ? quantise(slimmed) : slimmed).encode(),
     characters: kept.map((i) => classes[i] ?? ''),
   };
 }
