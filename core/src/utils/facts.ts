@@ -20,7 +20,8 @@ const quoteSchema = z.object({ text: z.string(), page: z.int().min(1) });
 /** Something to bring or send. `ids` name the entries of `data/items.json` that it mentions. */
 const itemSchema = quoteSchema.extend({ ids: z.array(z.string()) });
 
-export const ACTION_ROLES = ['hearing', 'biometrics', 'appointment', 'deadline'] as const;
+const EVENT_ROLES = ['hearing', 'biometrics', 'appointment'] as const;
+export const ACTION_ROLES = [...EVENT_ROLES, 'deadline'] as const;
 export const DATE_ROLES = [
   ...ACTION_ROLES,
   /** The day a status or document ends. */
@@ -35,6 +36,11 @@ export const DATE_ROLES = [
   'history',
   'unknown',
 ] as const;
+
+/** A day to be somewhere. */
+export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.some((event) => event === role);
+/** A day to be somewhere, or to have done something by. */
+export const needsAction = ({ role }: { role: DateRole }) => ACTION_ROLES.some((action) => action === role);
 
 export const DEADLINE_PURPOSES = ['respond', 'appeal', 'file', 'pay', 'depart', 'status-ends'] as const;
 
@@ -136,6 +142,9 @@ export const SCAM_SIGNS = [
   'guaranteed-result',
   'threat-for-money',
 ] as const;
+
+/** How much of a letter's own text its facts hold. */
+export const MOST_QUOTED = { items: 25, lines: 300, lineLength: 600 };
 
 export const factsSchema = z.object({
   version: z.literal(1),

@@ -1,4 +1,4 @@
-import type { Facts, Quote } from '../../utils/facts';
+import { type Facts, MOST_QUOTED, type Quote } from '../../utils/facts';
 import { fill, isolateLeftToRight } from '../../utils/fill';
 import type { Agency } from '../../utils/kinds';
 import { isRightToLeft } from '../../utils/languages';
@@ -56,17 +56,17 @@ const OFFICES: Record<Agency, Office> = {
 const LEADS_TO_COURT: Facts['kind'][] = ['notice-to-appear', 'asylum-referral'];
 
 const ZONE = /^[a-z .]{1,30}$/i;
-const MOST = { dates: 1000, items: 25, lines: 300, lineLength: 600 };
+const MOST_DATES = 1000;
 
 /** The client sends the facts back, and could send more than any letter holds. */
 const withinBounds = (facts: Facts): Facts => ({
   ...facts,
   dates: facts.dates
-    .slice(0, MOST.dates)
+    .slice(0, MOST_DATES)
     .map((date) => ({ ...date, zone: ZONE.test(date.zone ?? '') ? date.zone : undefined })),
-  bring: facts.bring.slice(0, MOST.items),
-  evidence: facts.evidence.slice(0, MOST.items),
-  lines: facts.lines.slice(0, MOST.lines).filter(({ text }) => text.length <= MOST.lineLength),
+  bring: facts.bring.slice(0, MOST_QUOTED.items),
+  evidence: facts.evidence.slice(0, MOST_QUOTED.items),
+  lines: facts.lines.slice(0, MOST_QUOTED.lines).filter(({ text }) => text.length <= MOST_QUOTED.lineLength),
 });
 
 /** All that a reply may draw on. Text from the letter reaches a reply only through `quoted` and `quote`. */

@@ -1,5 +1,5 @@
 import type { Day } from '../../utils/calendar';
-import { type ACTION_ROLES, type DateFact, type Doubt, type Facts } from '../../utils/facts';
+import { type ACTION_ROLES, type DateFact, type Doubt, type Facts, isEvent, needsAction } from '../../utils/facts';
 import type { KindId } from '../../utils/kinds';
 
 // The user's corrections. Each settles only the doubts that it answers: a blurry page stays blurry.
@@ -21,7 +21,6 @@ export const ABOUT_A_MISSING_DATE: Reason[] = [
 ];
 /** On other kinds, the date that we could not read is one to act on, so an end date does not stand in for it. */
 const ABOUT_AN_END_DATE: KindId[] = ['cbp-i94', 'uscis-approval', 'uscis-receipt', 'parole-termination'];
-const EVENT_ROLES: DateFact['role'][] = ['hearing', 'biometrics', 'appointment'];
 /** The confidence of an answer whose every doubt the user has settled. */
 const SETTLED = 0.8;
 
@@ -38,18 +37,13 @@ function eventRoleOf(kind: KindId): DateFact['role'] {
 
 export function withKind(facts: Facts, kind: KindId): Facts {
   const isSame = kind === facts.kind;
-  const isOnlyEvent = facts.dates.filter(({ role }) => EVENT_ROLES.includes(role)).length === 1;
+  const isOnlyEvent = facts.dates.filter(isEvent).length === 1;
   const dates = facts.dates.map((date) =>
-    !isSame && isOnlyEvent && EVENT_ROLES.includes(date.role) && !date.userEdited
-      ? { ...date, role: eventRoleOf(kind) }
-      : date,
+    !isSame && isOnlyEvent && isEvent(date) && !date.userEdited ? { ...date, role: eventRoleOf(kind) } : date,
   );
   const chosen = { ...facts, kind, kindChosenByUser: true, dates, outcome: isSame ? facts.outcome : undefined };
   // Dates were looked for with the old kind in mind, and not at all on a suspected scam.
-  const mayHideADate =
-    !isSame &&
-    facts.pageCount > 0 &&
-    !facts.dates.some(({ role }) => role === 'deadline' || EVENT_ROLES.includes(role));
+  const mayHideADate = !isSame && facts.pageCount > 0 && !facts.dates.some(needsAction);
   const settled = without(chosen, ({ reason }) => ABOUT_THE_KIND.includes(reason));
   const isWarned = settled.doubts.some(({ reason }) => ABOUT_A_MISSING_DATE.includes(reason));
   return mayHideADate && !isWarned ? { ...settled, doubts: [...settled.doubts, { reason: 'date-missing' }] } : settled;

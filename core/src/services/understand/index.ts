@@ -1,11 +1,10 @@
 import type { Day } from '../../utils/calendar';
-import { ACTION_ROLES, bareFacts, type Doubt, type Facts } from '../../utils/facts';
+import { bareFacts, type Doubt, type Facts, isEvent, needsAction } from '../../utils/facts';
 import { uniqueBy } from '../../utils/lists';
 import type { Lens, PageReading } from '../../utils/reading';
 import { withoutAccessCodes } from './access-codes';
 import { withCrops } from './crops';
 import { datesOf } from './dates';
-import { isEvent } from './dates/missing';
 import { verifierFor } from './dates/verify';
 import { detailsOf } from './details';
 import { aNumbersOf, receiptNumbersOf } from './details/numbers';
@@ -61,7 +60,7 @@ async function factsOf(pages: Page[], today: Day, lens?: Lens): Promise<Facts> {
   const hasEvent = dates.dates.some(isEvent);
   if (areSeveralLetters(pages)) doubts.push({ reason: 'several-letters' });
   const mayHaveADate = Boolean(KIND_CUES[kind]?.periods || KIND_CUES[kind]?.event);
-  const hasADate = dates.dates.some(({ role }) => ACTION_ROLES.some((action) => action === role));
+  const hasADate = dates.dates.some(needsAction);
   if (kind !== 'not-a-notice') doubts.push(...coveredSpots(pages, mayHaveADate && !hasADate));
   return {
     ...known,

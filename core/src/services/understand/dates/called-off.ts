@@ -1,6 +1,6 @@
 import { lastCue } from '../../../utils/cue';
 import type { Letter } from '../layout/letter';
-import { neighbours, rowOf } from '../layout/neighbours';
+import { headingCells, neighbours } from '../layout/neighbours';
 import { isConditional, statementsOf } from '../statements';
 import type { Mention } from './mentions';
 import { findDates } from './parse-date';
@@ -57,8 +57,9 @@ const isRowCalledOff = ({ passage }: Mention, letter: Letter) =>
 
 function ageOf({ passage, labels }: Mention, letter: Letter) {
   // In a table of old and new, the heading of the row or column can be some cells away.
-  const cells = passage.isProse ? [] : [...neighbours(letter, passage, 'above'), ...rowOf(letter, passage)];
-  const headings = cells.map(({ text }) => text).filter((text) => COLUMN_OF_AGE.test(text));
+  const headings = headingCells(letter, passage)
+    .map(({ text }) => text)
+    .filter((text) => COLUMN_OF_AGE.test(text));
   return [...labels, ...headings]
     .map((label) => lastCue({ current: wording.CURRENT, former: wording.FORMER }, label.replace(NO_CHANGE_OF_DAY, '')))
     .find(Boolean);

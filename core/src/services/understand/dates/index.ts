@@ -1,6 +1,6 @@
 import type { Day } from '../../../utils/calendar';
 import { cue } from '../../../utils/cue';
-import type { Facts } from '../../../utils/facts';
+import { type Facts, isEvent, needsAction } from '../../../utils/facts';
 import type { KindId } from '../../../utils/kinds';
 import { uniqueBy } from '../../../utils/lists';
 import { KIND_CUES, type KindCues } from '../kind/cues';
@@ -10,7 +10,7 @@ import { statementsOf } from '../statements';
 import { asQuoted, countedDates } from './counted';
 import { letterDateOf } from './letter-date';
 import { mentionsOf } from './mentions';
-import { doubtsAbout, isEvent } from './missing';
+import { doubtsAbout } from './missing';
 import { oddities } from './oddities';
 import { type FoundDate, printedDates } from './printed';
 import { timeLimitsOf } from './time-limits';
@@ -64,7 +64,7 @@ export async function datesOf(
     !all.some(isEvent) &&
     letter.find(TO_BE_SET).some(({ passage }) => !passage.isSmallPrint);
   const doubts = [...printed.doubts, ...counted.doubts];
-  if (unplaced[0] && !all.some((date) => isEvent(date) || date.role === 'deadline'))
+  if (unplaced[0] && !all.some(needsAction))
     doubts.push({ reason: 'period-uncounted', spot: spotOf(unplaced[0].passage) });
   if (!doubts.length) doubts.push(...doubtsAbout(all, letter, mentions, dateToBeSet || hasWon ? NO_CUES : cues));
   if (!doubts.length) doubts.push(...oddities(all, { letter, mentions, cues, letterDate: letterDate?.date, today }));

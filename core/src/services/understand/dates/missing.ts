@@ -1,5 +1,5 @@
 import { cue } from '../../../utils/cue';
-import { type DateRole, type Doubt } from '../../../utils/facts';
+import { type Doubt, isEvent } from '../../../utils/facts';
 import type { KindCues } from '../kind/cues';
 import type { Letter } from '../layout/letter';
 import { conflictsAmong } from './conflicts';
@@ -9,8 +9,6 @@ import type { FoundDate } from './printed';
 import type { Mention } from './mentions';
 import { looseTimes, orphanTime } from './times';
 
-const EVENT_ROLES: DateRole[] = ['hearing', 'biometrics', 'appointment'];
-export const isEvent = ({ role }: { role: DateRole }) => EVENT_ROLES.includes(role);
 const isDeadline = ({ role }: FoundDate) => role === 'deadline';
 
 const NEEDS = {

@@ -1,9 +1,8 @@
 import { daysBetween } from '../../../utils/calendar';
 import { cue } from '../../../utils/cue';
-import type { Doubt } from '../../../utils/facts';
+import { type Doubt, isEvent } from '../../../utils/facts';
 import { isConditional } from '../statements';
 import type { Mention } from './mentions';
-import { isEvent } from './missing';
 import type { FoundDate } from './printed';
 import type { Setting } from './roles';
 import { TO_BE_SET } from './wording';

@@ -2,7 +2,7 @@ import { daysBetween, partsOfDay } from '../../../utils/calendar';
 import { lastCue } from '../../../utils/cue';
 import type { DateFact, DateRole, Doubt } from '../../../utils/facts';
 import { unique } from '../../../utils/lists';
-import { neighbours, rowOf } from '../layout/neighbours';
+import { headingCells } from '../layout/neighbours';
 import { joinStrands, spotOf } from '../layout/strand';
 import { spotAround } from './gaps';
 import type { Mention } from './mentions';
@@ -61,10 +61,7 @@ export async function printedDates(
 
 function finalRole({ mention, role }: Placed, eventCount: number, { cues, letter }: Setting): DateRole {
   if (role !== 'event') return role;
-  const headings =
-    eventCount > 1 && !mention.passage.isProse
-      ? [...neighbours(letter, mention.passage, 'above'), ...rowOf(letter, mention.passage)]
-      : [];
+  const headings = eventCount > 1 ? headingCells(letter, mention.passage) : [];
   const named = [...mention.labels, mention.after, ...headings.map(({ text }) => text)]
     .map((text) => lastCue(EVENTS, text))
     .find(Boolean);

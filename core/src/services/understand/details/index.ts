@@ -1,5 +1,5 @@
 import { cue } from '../../../utils/cue';
-import type { Facts } from '../../../utils/facts';
+import { type Facts, MOST_QUOTED } from '../../../utils/facts';
 import type { KindId } from '../../../utils/kinds';
 import type { Letter } from '../layout/letter';
 import { feeOf } from './fee';
@@ -20,8 +20,6 @@ const GIVES_A_REASON: KindId[] = [
   'visa-refusal',
 ];
 const REMOVAL = cue('removal|removed from the united states|deportation|deported');
-const MOST_LINES = 300;
-const LONGEST_LINE = 600;
 
 /** What makes the explanation about this letter and no other. */
 export function detailsOf(letter: Letter, kind: KindId, hasEvent: boolean) {
@@ -36,7 +34,7 @@ export function detailsOf(letter: Letter, kind: KindId, hasEvent: boolean) {
     mentionsRemoval: letter.find(REMOVAL).some(({ passage }) => !passage.isSmallPrint) || undefined,
     lines: letter.passages
       .filter(({ isProse, isItem }) => isProse || isItem)
-      .slice(0, MOST_LINES)
-      .map(({ text, page }) => ({ text: text.slice(0, LONGEST_LINE), page })),
+      .slice(0, MOST_QUOTED.lines)
+      .map(({ text, page }) => ({ text: text.slice(0, MOST_QUOTED.lineLength), page })),
   } satisfies Partial<Facts>;
 }

@@ -1,6 +1,6 @@
 import known from '../../../../data/items.json';
 import { type Cue, cue } from '../../../utils/cue';
-import type { Item } from '../../../utils/facts';
+import { type Item, MOST_QUOTED } from '../../../utils/facts';
 import { uniqueBy } from '../../../utils/lists';
 import type { Letter, Passage } from '../layout/letter';
 
@@ -25,7 +25,6 @@ const ASKS_OUTRIGHT = cue('^((please|also|therefore|you must|you should) )*(subm
 const HOW_TO_ANSWER = cue(
   'within|no later than|everything|requested (evidence|information)|photocopies|any document|language other than',
 );
-const MOST_ITEMS = 25;
 
 export const itemsToBring = (letter: Letter) => itemsAfter(letter, BRING);
 
@@ -51,7 +50,7 @@ function itemsAfter(letter: Letter, request: Cue): Item[] {
       ? [item]
       : [];
   });
-  return uniqueBy(items, ({ text }) => text).slice(0, MOST_ITEMS);
+  return uniqueBy(items, ({ text }) => text).slice(0, MOST_QUOTED.items);
 }
 
 /** Bullets are often lost in a photo, so lines set in under a colon are a list too. */

@@ -51,6 +51,10 @@ export const rowOf = (letter: Letter, { index, page, box }: Passage) =>
       (other) => other.page === page && other.box.x < box.x && inSameRow(box, { ...other.box, height: box.height }),
     );
 
+/** The cells that can head a table cell's column or row. Prose has none. */
+export const headingCells = (letter: Letter, passage: Passage) =>
+  passage.isProse ? [] : [...neighbours(letter, passage, 'above'), ...rowOf(letter, passage)];
+
 /** The places where a label's value can stand, the likeliest first. */
 export function valuePlaces(letter: Letter, label: Passage): Passage[] {
   const sides: Side[] = label.text.endsWith(':') ? ['right', 'below'] : ['below', 'right'];
